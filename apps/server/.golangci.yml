@@ -1,0 +1,29 @@
+version: '2'
+linters:
+  enable:
+    - bodyclose
+    - copyloopvar
+    - depguard
+    - errorlint
+    - intrange
+    - nolintlint
+    - testifylint
+    - unconvert
+    - unparam
+    - usestdlibvars
+    - wastedassign
+  settings:
+    depguard:
+      rules:
+        production:
+          files: ['**/cmd/**', '**/internal/**', '!$test']
+          deny:
+            - { pkg: soako/dev, desc: production code must not import dev/ }
+            - { pkg: soako/test, desc: production code must not import test/ }
+  exclusions:
+    presets: [std-error-handling]
+formatters:
+  enable: [gofmt, goimports]
+  settings:
+    goimports:
+      local-prefixes: [soako]

@@ -1,0 +1,53 @@
+// Command soako is the production entry of the server.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+
+	"soako/internal/config"
+	"soako/internal/database"
+)
+
+const usage = `usage:
+  soako serve              apply pending migrations, then serve the API
+  soako migrate            apply pending migrations`
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runCommand(ctx, os.Args[1:], env.ToMap(os.Environ()))
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "soako:", err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(ctx context.Context, args []string, variables map[string]string) error {
+	switch {
+	case len(args) == 1 && args[0] == "serve":
+		return runServer(ctx, variables)
+	case len(args) == 1 && args[0] == "migrate":
+		return runMigrations(ctx, variables)
+	default:
+		return errors.New(usage)
+	}
+}
+
+func runMigrations(ctx context.Context, variables map[string]string) error {
+	settings, err := config.ParseDatabase(variables)
+	if err != nil {
+		return err
+	}
+	db, err := database.OpenAndMigrate(ctx, settings)
+	if err != nil {
+		return err
+	}
+	return database.Close(db)
+}

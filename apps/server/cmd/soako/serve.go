@@ -1,0 +1,29 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"os"
+
+	"github.com/jonboulle/clockwork"
+
+	"soako/internal/app"
+	"soako/internal/config"
+)
+
+func runServer(ctx context.Context, variables map[string]string) error {
+	settings, err := config.Parse(variables)
+	if err != nil {
+		return err
+	}
+	dependencies := app.Dependencies{
+		Clock:  clockwork.NewRealClock(),
+		Logger: slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
+	}
+	application, err := app.New(ctx, settings, dependencies)
+	if err != nil {
+		return err
+	}
+	return errors.Join(application.Run(ctx), application.Close())
+}

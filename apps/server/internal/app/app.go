@@ -1,0 +1,62 @@
+// Package app wires the services together and runs the HTTP server and the periodic jobs.
+package app
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"slices"
+
+	"github.com/gin-gonic/gin"
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"soako/internal/config"
+	"soako/internal/database"
+	"soako/internal/httpapi"
+)
+
+// Dependencies are the parts that differ between the production entry, the dev entry and tests.
+type Dependencies struct {
+	Clock  clockwork.Clock
+	Logger *slog.Logger
+}
+
+// App is one replica of the server.
+type App struct {
+	Services *httpapi.Handlers
+	Router   *gin.Engine
+
+	settings config.Config
+	logger   *slog.Logger
+	db       *gorm.DB
+	jobs     []job
+	closers  []func() error
+}
+
+// New connects to the database, applies pending migrations and builds the services. The caller must Close it.
+func New(ctx context.Context, settings config.Config, dependencies Dependencies) (*App, error) {
+	db, err := database.OpenAndMigrate(ctx, settings.Database)
+	if err != nil {
+		return nil, err
+	}
+	app := &App{settings: settings, logger: dependencies.Logger, db: db}
+	app.closers = append(app.closers, func() error { return database.Close(db) })
+
+	if err := app.buildServices(ctx, dependencies); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	if app.Router, err = httpapi.NewRouter(app.Services, app.logger); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	return app, nil
+}
+
+// Close releases what New acquired, in reverse order.
+func (a *App) Close() error {
+	var errs []error
+	for _, closeResource := range slices.Backward(a.closers) {
+		errs = append(errs, closeResource())
+	}
+	return errors.Join(errs...)
+}

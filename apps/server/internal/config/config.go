@@ -1,0 +1,51 @@
+// Package config reads the server's settings from the environment.
+package config
+
+import (
+	"fmt"
+	"log/slog"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minimumSecretLength = 32
+
+// Database holds the settings that every command needs.
+type Database struct {
+	URL      string `env:"DATABASE_URL,notEmpty"`
+	PoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+}
+
+// Config holds the settings of `soako serve`. docs/deployment.md describes each.
+type Config struct {
+	Database          Database
+	Host              string     `env:"HOST"`
+	Port              int        `env:"PORT" envDefault:"8080"`
+	SessionSecret     string     `env:"SESSION_SECRET,notEmpty"`
+	PasswordHashCost  int        `env:"PASSWORD_HASH_COST" envDefault:"11"`
+	TrustedProxies    []string   `env:"TRUSTED_PROXIES"`
+	CORSOrigins       []string   `env:"CORS_ORIGINS"`
+	RequestsPerSecond int        `env:"REQUESTS_PER_SECOND" envDefault:"20"`
+	LogLevel          slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	MediaURL          string     `env:"MEDIA_URL" envDefault:"data/media"`
+	SupportPhone      string     `env:"SUPPORT_PHONE"`
+	SupportEmail      string     `env:"SUPPORT_EMAIL"`
+}
+
+// Parse reads Config from variables, which maps setting names to values.
+func Parse(variables map[string]string) (Config, error) {
+	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: variables})
+	if err != nil {
+		return Config{}, err
+	}
+	if len(settings.SessionSecret) < minimumSecretLength {
+		return Config{}, fmt.Errorf("SESSION_SECRET has %d bytes; the minimum is %d",
+			len(settings.SessionSecret), minimumSecretLength)
+	}
+	return settings, nil
+}
+
+// ParseDatabase reads only the database settings from variables.
+func ParseDatabase(variables map[string]string) (Database, error) {
+	return env.ParseAsWithOptions[Database](env.Options{Environment: variables})
+}

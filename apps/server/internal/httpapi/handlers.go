@@ -1,0 +1,22 @@
+// Package httpapi serves the operations of api/openapi.yaml. A handler calls one service method and responds.
+package httpapi
+
+import (
+	"github.com/jonboulle/clockwork"
+	"gorm.io/gorm"
+
+	"soako/internal/accounts"
+	"soako/internal/config"
+	"soako/internal/openapi"
+)
+
+// Handlers implements the generated handler interface over the services.
+type Handlers struct {
+	openapi.StrictServerInterface
+
+	Config config.Config
+	DB     *gorm.DB
+	Clock  clockwork.Clock
+
+	Accounts *accounts.Service
+}

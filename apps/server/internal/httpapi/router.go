@@ -1,0 +1,63 @@
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"github.com/gin-contrib/cors"
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+
+	"soako/internal/apperror"
+	"soako/internal/openapi"
+)
+
+const (
+	maxJSONBodyBytes = 64 << 10
+	minGzipBytes     = 1 << 10
+	requestTimeout   = 25 * time.Second
+)
+
+// NewRouter returns the HTTP interface of the server.
+func NewRouter(handlers *Handlers, logger *slog.Logger) (*gin.Engine, error) {
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, err
+	}
+
+	gin.SetMode(gin.ReleaseMode)
+	router := gin.New()
+	if err := router.SetTrustedProxies(handlers.Config.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
+	}
+	router.Use(logRequests(logger), recoverPanics, setSecurityHeaders)
+	if origins := handlers.Config.CORSOrigins; len(origins) > 0 {
+		router.Use(cors.New(cors.Config{
+			AllowOrigins: origins,
+			AllowMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
+			AllowHeaders: []string{"Authorization", "Content-Type", "Idempotency-Key"},
+			MaxAge:       time.Hour,
+		}))
+	}
+	router.NoRoute(func(c *gin.Context) {
+		abortWithError(c, apperror.New(openapi.ErrorCodeNotFound, "no operation matches this method and path"))
+	})
+
+	// Operations that read or write the raw connection register on authenticated, without validation.
+	authenticated := router.Group("", authenticateRequests(handlers.Accounts, operations), limitRequestRate(handlers.Config))
+
+	validated := authenticated.Group("",
+		limitBodySize(maxJSONBodyBytes), limitDuration(requestTimeout), validateRequests(operations),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)))
+	generated := openapi.NewStrictHandlerWithOptions(handlers, nil, openapi.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  abortWithUnreadableRequest,
+		HandlerErrorFunc:         abortWithError,
+		ResponseErrorHandlerFunc: abortWithError,
+	})
+	openapi.RegisterHandlersWithOptions(validated, generated, openapi.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithUnreadableRequest(c, err) },
+	})
+	return router, nil
+}
