@@ -17,7 +17,8 @@ import (
 
 const usage = `usage:
   soako serve              apply pending migrations, then serve the API
-  soako migrate            apply pending migrations`
+  soako migrate            apply pending migrations
+  soako import-map FILE    replace the map with an OpenStreetMap extract (.osm.pbf or .osm)`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -35,6 +36,8 @@ func runCommand(ctx context.Context, args []string, variables map[string]string)
 		return runServer(ctx, variables)
 	case len(args) == 1 && args[0] == "migrate":
 		return runMigrations(ctx, variables)
+	case len(args) == 2 && args[0] == "import-map":
+		return runMapImport(ctx, variables, args[1])
 	default:
 		return errors.New(usage)
 	}

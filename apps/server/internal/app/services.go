@@ -2,15 +2,18 @@ package app
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"soako/internal/accounts"
+	"soako/internal/geocoding"
 	"soako/internal/httpapi"
 	"soako/internal/ratelimit"
+	"soako/internal/routing"
 )
 
 // buildServices constructs each service after the ones it uses, and lists the periodic jobs.
-func (a *App) buildServices(_ context.Context, dependencies Dependencies) error {
+func (a *App) buildServices(ctx context.Context, dependencies Dependencies) error {
 	db, clock := a.db, dependencies.Clock
 	limiter := &ratelimit.SharedLimiter{DB: db, Clock: clock}
 	s := &httpapi.Handlers{Config: a.settings, DB: db, Clock: clock}
@@ -20,8 +23,15 @@ func (a *App) buildServices(_ context.Context, dependencies Dependencies) error 
 		DB: db, Clock: clock, Limiter: limiter,
 		SessionSecret: []byte(a.settings.SessionSecret), PasswordHashCost: a.settings.PasswordHashCost,
 	}
+	s.Geocoding, s.Routing = geocoding.NewService(db), routing.NewService(db)
+	// A replica that served before loading the map would price from estimates.
+	if err := errors.Join(s.Geocoding.Refresh(ctx), s.Routing.Refresh(ctx)); err != nil {
+		return err
+	}
 
 	a.jobs = []job{
+		{"refresh_address_index", 10 * time.Second, s.Geocoding.Refresh},
+		{"refresh_road_graph", 10 * time.Second, s.Routing.Refresh},
 		{"delete_expired_sessions", time.Hour, s.Accounts.DeleteExpiredSessions},
 		{"delete_ended_rate_limit_windows", time.Hour, limiter.DeleteEndedWindows},
 	}

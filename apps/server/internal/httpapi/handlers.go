@@ -7,7 +7,9 @@ import (
 
 	"soako/internal/accounts"
 	"soako/internal/config"
+	"soako/internal/geocoding"
 	"soako/internal/openapi"
+	"soako/internal/routing"
 )
 
 // Handlers implements the generated handler interface over the services.
@@ -18,5 +20,7 @@ type Handlers struct {
 	DB     *gorm.DB
 	Clock  clockwork.Clock
 
-	Accounts *accounts.Service
+	Accounts  *accounts.Service
+	Geocoding *geocoding.Service
+	Routing   *routing.Service
 }
