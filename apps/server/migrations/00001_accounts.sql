@@ -42,10 +42,11 @@ CREATE TABLE rate_limit_windows (
     ends_at       timestamptz NOT NULL
 );
 
+-- A photo without an owner is discarded: a job deletes its files and then the row.
 CREATE TABLE photos (
     id         uuid PRIMARY KEY,
     url        text NOT NULL UNIQUE GENERATED ALWAYS AS ('/media/' || id::text) STORED,
-    owner_id   uuid NOT NULL REFERENCES users,
+    owner_id   uuid REFERENCES users,
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON photos (owner_id);

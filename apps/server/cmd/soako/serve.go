@@ -10,6 +10,7 @@ import (
 
 	"soako/internal/app"
 	"soako/internal/config"
+	"soako/internal/mail"
 )
 
 func runServer(ctx context.Context, variables map[string]string) error {
@@ -20,6 +21,11 @@ func runServer(ctx context.Context, variables map[string]string) error {
 	dependencies := app.Dependencies{
 		Clock:  clockwork.NewRealClock(),
 		Logger: slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
+	}
+	if settings.SMTP.Host != "" {
+		if dependencies.MailSender, err = mail.NewSMTPSender(settings.SMTP); err != nil {
+			return err
+		}
 	}
 	application, err := app.New(ctx, settings, dependencies)
 	if err != nil {

@@ -28,16 +28,20 @@ func normalizeEmail(input string) (string, error) {
 	return email, nil
 }
 
-// hashPassword checks the length of password and hashes it. field names the request field in the error.
-func (s *Service) hashPassword(field, password string) (string, error) {
+// validatePassword checks the length of a new password. field names the request field in the error.
+func validatePassword(field, password string) error {
 	if utf8.RuneCountInString(password) < minPasswordLength {
-		return "", apperror.New(openapi.ErrorCodePasswordTooShort,
+		return apperror.New(openapi.ErrorCodePasswordTooShort,
 			"%s has fewer than %d characters", field, minPasswordLength).WithField(field)
 	}
 	if len(password) > maxPasswordBytes {
-		return "", apperror.New(openapi.ErrorCodePasswordTooLong,
+		return apperror.New(openapi.ErrorCodePasswordTooLong,
 			"%s has more than %d bytes", field, maxPasswordBytes).WithField(field)
 	}
+	return nil
+}
+
+func (s *Service) hashPassword(password string) (string, error) {
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), s.PasswordHashCost)
 	return string(hash), err
 }

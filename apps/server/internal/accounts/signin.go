@@ -50,8 +50,8 @@ func (s *Service) SignIn(ctx context.Context, request openapi.SignInRequest, cli
 
 func (s *Service) createSessionForCredentials(ctx context.Context, email, password string) (openapi.Session, error) {
 	errInvalid := apperror.New(openapi.ErrorCodeCredentialsInvalid, "email and password match no account")
-	var user User
-	if err := s.DB.WithContext(ctx).Where("email = ?", email).Find(&user).Error; err != nil {
+	user, err := findUserByEmail(s.DB.WithContext(ctx), email)
+	if err != nil {
 		return openapi.Session{}, err
 	}
 	if !user.hasPassword(password) {
@@ -59,7 +59,7 @@ func (s *Service) createSessionForCredentials(ctx context.Context, email, passwo
 	}
 
 	var created openapi.Session
-	err := database.RunInTransaction(ctx, s.DB, func(tx *database.Tx) error {
+	err = database.RunInTransaction(ctx, s.DB, func(tx *database.Tx) error {
 		// bcrypt ran without the lock, so a password change may have revoked the sessions meanwhile.
 		current, err := LockUser(tx, user.ID)
 		if err != nil {

@@ -58,6 +58,9 @@ func (s *Service) buildCustomer(request openapi.SignUpRequest) (user User, err e
 	if err = geo.RequireInGhana("location", geo.Point(request.Location)); err != nil {
 		return User{}, err
 	}
-	user.PasswordHash, err = s.hashPassword("password", request.Password)
+	if err = validatePassword("password", request.Password); err != nil {
+		return User{}, err
+	}
+	user.PasswordHash, err = s.hashPassword(request.Password)
 	return user, err
 }

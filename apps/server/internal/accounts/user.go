@@ -3,6 +3,8 @@ package accounts
 
 import (
 	"context"
+	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +13,7 @@ import (
 
 	"soako/internal/apperror"
 	"soako/internal/database"
+	"soako/internal/mail"
 	"soako/internal/openapi"
 	"soako/internal/phone"
 	"soako/internal/ratelimit"
@@ -24,6 +27,11 @@ type Service struct {
 	Limiter          *ratelimit.SharedLimiter
 	SessionSecret    []byte
 	PasswordHashCost int
+	// MailSender is nil when no mail server is configured.
+	MailSender mail.Sender
+	Logger     *slog.Logger
+
+	pendingMail sync.WaitGroup
 }
 
 // User is a row of users that has not been erased.
@@ -54,6 +62,13 @@ func FindUser(db *gorm.DB, userID uuid.UUID) (User, error) {
 		return User{}, apperror.New(openapi.ErrorCodeUnauthenticated, "user %s is deleted", userID)
 	}
 	return user, result.Error
+}
+
+// findUserByEmail returns the zero User for an unknown address.
+func findUserByEmail(db *gorm.DB, email string) (User, error) {
+	var user User
+	err := db.Where("email = ?", email).Find(&user).Error
+	return user, err
 }
 
 // LockUser is FindUser with a row lock. It serialises one user's writes with each other and with account deletion.

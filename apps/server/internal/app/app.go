@@ -14,12 +14,15 @@ import (
 	"soako/internal/config"
 	"soako/internal/database"
 	"soako/internal/httpapi"
+	"soako/internal/mail"
 )
 
 // Dependencies are the parts that differ between the production entry, the dev entry and tests.
 type Dependencies struct {
 	Clock  clockwork.Clock
 	Logger *slog.Logger
+	// The remaining ones are nil when the operator has not configured them.
+	MailSender mail.Sender
 }
 
 // App is one replica of the server.

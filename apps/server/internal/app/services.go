@@ -8,6 +8,8 @@ import (
 	"soako/internal/accounts"
 	"soako/internal/geocoding"
 	"soako/internal/httpapi"
+	"soako/internal/media"
+	"soako/internal/places"
 	"soako/internal/ratelimit"
 	"soako/internal/routing"
 )
@@ -20,9 +22,17 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	a.Services = s
 
 	s.Accounts = &accounts.Service{
-		DB: db, Clock: clock, Limiter: limiter,
+		DB: db, Clock: clock, Limiter: limiter, MailSender: dependencies.MailSender, Logger: a.logger,
 		SessionSecret: []byte(a.settings.SessionSecret), PasswordHashCost: a.settings.PasswordHashCost,
 	}
+	a.closers = append(a.closers, func() error { s.Accounts.WaitForPendingMail(); return nil })
+	bucket, err := media.OpenBucket(ctx, a.settings.Media)
+	if err != nil {
+		return err
+	}
+	a.closers = append(a.closers, bucket.Close)
+	s.Media = &media.Service{DB: db, Clock: clock, Limiter: limiter, Bucket: bucket}
+	s.Places = &places.Service{DB: db, Clock: clock}
 	s.Geocoding, s.Routing = geocoding.NewService(db), routing.NewService(db)
 	// A replica that served before loading the map would price from estimates.
 	if err := errors.Join(s.Geocoding.Refresh(ctx), s.Routing.Refresh(ctx)); err != nil {
@@ -32,6 +42,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	a.jobs = []job{
 		{"refresh_address_index", 10 * time.Second, s.Geocoding.Refresh},
 		{"refresh_road_graph", 10 * time.Second, s.Routing.Refresh},
+		{"delete_discarded_photos", time.Minute, s.Media.DeleteDiscardedPhotos},
 		{"delete_expired_sessions", time.Hour, s.Accounts.DeleteExpiredSessions},
 		{"delete_ended_rate_limit_windows", time.Hour, limiter.DeleteEndedWindows},
 	}

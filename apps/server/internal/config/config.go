@@ -16,9 +16,27 @@ type Database struct {
 	PoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"20"`
 }
 
+// Media says where photos are stored. BucketURL takes precedence.
+type Media struct {
+	Directory string `env:"MEDIA_DIRECTORY" envDefault:"data/media"`
+	BucketURL string `env:"MEDIA_BUCKET_URL"`
+}
+
+// SMTP describes the mail server. Without Host, password reset is unavailable.
+type SMTP struct {
+	Host       string `env:"SMTP_HOST"`
+	Port       int    `env:"SMTP_PORT" envDefault:"587"`
+	Username   string `env:"SMTP_USERNAME"`
+	Password   string `env:"SMTP_PASSWORD"`
+	From       string `env:"SMTP_FROM"`
+	RequireTLS bool   `env:"SMTP_REQUIRE_TLS" envDefault:"true"`
+}
+
 // Config holds the settings of `soako serve`. docs/deployment.md describes each.
 type Config struct {
 	Database          Database
+	Media             Media
+	SMTP              SMTP
 	Host              string     `env:"HOST"`
 	Port              int        `env:"PORT" envDefault:"8080"`
 	SessionSecret     string     `env:"SESSION_SECRET,notEmpty"`
@@ -27,7 +45,6 @@ type Config struct {
 	CORSOrigins       []string   `env:"CORS_ORIGINS"`
 	RequestsPerSecond int        `env:"REQUESTS_PER_SECOND" envDefault:"20"`
 	LogLevel          slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	MediaURL          string     `env:"MEDIA_URL" envDefault:"data/media"`
 	SupportPhone      string     `env:"SUPPORT_PHONE"`
 	SupportEmail      string     `env:"SUPPORT_EMAIL"`
 }

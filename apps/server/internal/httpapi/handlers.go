@@ -8,7 +8,9 @@ import (
 	"soako/internal/accounts"
 	"soako/internal/config"
 	"soako/internal/geocoding"
+	"soako/internal/media"
 	"soako/internal/openapi"
+	"soako/internal/places"
 	"soako/internal/routing"
 )
 
@@ -21,6 +23,8 @@ type Handlers struct {
 	Clock  clockwork.Clock
 
 	Accounts  *accounts.Service
+	Media     *media.Service
+	Places    *places.Service
 	Geocoding *geocoding.Service
 	Routing   *routing.Service
 }

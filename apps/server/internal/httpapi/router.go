@@ -47,6 +47,7 @@ func NewRouter(handlers *Handlers, logger *slog.Logger) (*gin.Engine, error) {
 
 	// Operations that read or write the raw connection register on authenticated, without validation.
 	authenticated := router.Group("", authenticateRequests(handlers.Accounts, operations), limitRequestRate(handlers.Config))
+	authenticated.POST("/media", limitBodySize(maxUploadBytes), handlers.uploadMedia)
 
 	validated := authenticated.Group("",
 		limitBodySize(maxJSONBodyBytes), limitDuration(requestTimeout), validateRequests(operations),

@@ -3,7 +3,9 @@ package money
 
 import (
 	"strconv"
+	"strings"
 
+	"github.com/dustin/go-humanize"
 	"github.com/shopspring/decimal"
 )
 
@@ -30,4 +32,10 @@ func (a Amount) String() string {
 // MarshalJSON writes the amount as a JSON string.
 func (a Amount) MarshalJSON() ([]byte, error) {
 	return strconv.AppendQuote(nil, a.String()), nil
+}
+
+// Format returns a non-negative amount as users read it, such as "GH₵1,234.50".
+func (a Amount) Format() string {
+	_, pesewas, _ := strings.Cut(a.String(), ".")
+	return "GH₵" + humanize.Comma(a.IntPart()) + "." + pesewas
 }

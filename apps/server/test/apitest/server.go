@@ -2,6 +2,7 @@
 package apitest
 
 import (
+	"io"
 	"log/slog"
 	"net/http/httptest"
 	"testing"
@@ -11,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"soako/dev/fakemail"
 	"soako/internal/app"
 	"soako/internal/config"
 	"soako/internal/database/databasetest"
@@ -29,6 +31,7 @@ type Server struct {
 	DB    *gorm.DB
 	Clock *clockwork.FakeClock
 	Log   *LogBuffer
+	Mail  *fakemail.Sender
 
 	t            testing.TB
 	settings     config.Config
@@ -44,15 +47,17 @@ func StartServer(t testing.TB, options ...Option) *Server {
 		"SESSION_SECRET":      "a session secret that only tests use",
 		"PASSWORD_HASH_COST":  "4",
 		"REQUESTS_PER_SECOND": "100000",
-		"MEDIA_URL":           t.TempDir() + "/media",
+		"MEDIA_DIRECTORY":     t.TempDir() + "/media",
 	})
 	require.NoError(t, err)
 	settings.Database = database
 
 	server := Server{t: t, settings: settings, Clock: clockwork.NewFakeClockAt(StartTime), Log: &LogBuffer{}}
+	server.Mail = &fakemail.Sender{Output: io.Discard}
 	server.dependencies = app.Dependencies{
-		Clock:  server.Clock,
-		Logger: slog.New(slog.NewJSONHandler(server.Log, nil)),
+		MailSender: server.Mail,
+		Clock:      server.Clock,
+		Logger:     slog.New(slog.NewJSONHandler(server.Log, nil)),
 	}
 	for _, option := range options {
 		option(&server.settings, &server.dependencies)

@@ -1,0 +1,74 @@
+// Command dev runs the server for development: it creates and seeds the database and hands in stand-ins for
+// the outside services. The production binary contains none of this.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"maps"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+
+	"soako/dev/fakemail"
+	"soako/dev/seed"
+	"soako/internal/app"
+	"soako/internal/config"
+)
+
+var defaultVariables = map[string]string{
+	"DATABASE_URL":   "postgres://localhost:5432/soako_dev",
+	"SESSION_SECRET": "a session secret that only development uses",
+	"CORS_ORIGINS":   "*",
+	"LOG_LEVEL":      "warn",
+	"SUPPORT_PHONE":  "+233302000000",
+	"SUPPORT_EMAIL":  "support@soako.example",
+}
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runDevServer(ctx)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "soako dev:", err)
+		os.Exit(1)
+	}
+}
+
+func runDevServer(ctx context.Context) (err error) {
+	variables := maps.Clone(defaultVariables)
+	maps.Copy(variables, env.ToMap(os.Environ()))
+	settings, err := config.Parse(variables)
+	if err != nil {
+		return err
+	}
+	if err := createDatabase(ctx, settings.Database.URL); err != nil {
+		return err
+	}
+
+	clock := newOffsetClock()
+	mailSender := &fakemail.Sender{Output: os.Stdout}
+	application, err := app.New(ctx, settings, app.Dependencies{
+		Clock:      clock,
+		Logger:     slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
+		MailSender: mailSender,
+	})
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, application.Close()) }()
+
+	if err := seed.InsertSampleData(ctx, application.Services); err != nil {
+		return err
+	}
+	testRoutes := application.Router.Group("/dev", requireLoopback)
+	registerTestEndpoints(testRoutes, application, clock, mailSender)
+
+	fmt.Printf("API: http://localhost:%d\nCustomer: %s\nDriver:   %s\nPassword: %s\n",
+		settings.Port, seed.CustomerEmail, seed.DriverEmail, seed.Password)
+	return application.Run(ctx)
+}
