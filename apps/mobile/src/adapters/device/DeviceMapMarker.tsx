@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AnimatedRegion, Marker, MarkerAnimated, type LatLng } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+import { motion } from '../../theme';
+import type { MapMarker } from '../types';
+import { toCoordinates, toLatLng } from './mapGeometry';
+
+const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+
+type TimingConfig = Parameters<AnimatedRegion['timing']>[0];
+
+function GlidingMarker({ coordinates, label, anchor, view }: MapMarker): ReactElement {
+  const [region] = useState(() => new AnimatedRegion(toLatLng(coordinates)));
+  const duration = useReducedMotion() ? 0 : motion.markerGlideMs;
+  const { lat, lng } = coordinates;
+  useEffect(() => {
+    region
+      .timing({ ...toLatLng({ lat, lng }), duration, useNativeDriver: false } as TimingConfig)
+      .start();
+  }, [region, lat, lng, duration]);
+  // The library's types omit AnimatedRegion, which its documentation passes here.
+  return (
+    <MarkerAnimated
+      coordinate={region as unknown as LatLng}
+      anchor={ANCHORS[anchor]}
+      accessibilityLabel={label}
+    >
+      {view}
+    </MarkerAnimated>
+  );
+}
+
+export function DeviceMapMarker(marker: MapMarker): ReactElement {
+  const { coordinates, label, anchor, view, onDragEnd } = marker;
+  if (!onDragEnd) return <GlidingMarker {...marker} />;
+  return (
+    <Marker
+      draggable
+      coordinate={toLatLng(coordinates)}
+      anchor={ANCHORS[anchor]}
+      accessibilityLabel={label}
+      onDragEnd={(event) => onDragEnd(toCoordinates(event.nativeEvent.coordinate))}
+    >
+      {view}
+    </Marker>
+  );
+}

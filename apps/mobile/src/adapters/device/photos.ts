@@ -1,0 +1,27 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { PhotoAdapter } from '../types';
+
+export const photos: PhotoAdapter = {
+  // The system picker needs no library permission.
+  async pickFromGallery() {
+    const result = await launchImageLibraryAsync({ mediaTypes: 'images' });
+    return result.assets?.[0]?.uri ?? null;
+  },
+
+  async resizeToJpeg(uri, maxDimension) {
+    const context = ImageManipulator.manipulate(uri);
+    const { width, height } = await context.renderAsync();
+    if (Math.max(width, height) > maxDimension)
+      context.resize(width > height ? { width: maxDimension } : { height: maxDimension });
+    const image = await context.renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 })).uri;
+  },
+
+  async createUploadBody(uri) {
+    const body = new FormData();
+    // React Native streams a part of this shape from disk, which the DOM types do not describe.
+    body.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
+    return body;
+  },
+};

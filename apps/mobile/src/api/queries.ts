@@ -1,0 +1,63 @@
+// Queries that several features read. A feature keeps its own queries in its directory.
+import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import { getJson } from './client';
+import { getItems, usePaginatedQuery } from './pagination';
+import { queryKeys } from './queryKeys';
+import type { Schemas } from './types';
+
+export function useConfigQuery(): UseQueryResult<Schemas['Config']> {
+  return useQuery({
+    queryKey: queryKeys.config,
+    queryFn: () => getJson<Schemas['Config']>('/config'),
+  });
+}
+
+export function useWalletQuery(): UseQueryResult<Schemas['Wallet']> {
+  return useQuery({
+    queryKey: queryKeys.wallet,
+    queryFn: () => getJson<Schemas['Wallet']>('/wallet'),
+  });
+}
+
+export function usePlacesQuery(): UseQueryResult<Schemas['Place'][]> {
+  return useQuery({
+    queryKey: queryKeys.places,
+    queryFn: () => getItems<Schemas['Place']>('/places'),
+  });
+}
+
+export function usePricesQuery(): UseQueryResult<Schemas['PriceRule'][]> {
+  return useQuery({
+    queryKey: queryKeys.prices,
+    queryFn: () => getItems<Schemas['PriceRule']>('/prices'),
+  });
+}
+
+export function useSubscriptionsQuery(): UseQueryResult<Schemas['Subscription'][]> {
+  return useQuery({
+    queryKey: queryKeys.subscriptions,
+    queryFn: () => getItems<Schemas['Subscription']>('/subscriptions'),
+  });
+}
+
+export function useBookingsQuery(
+  scope: 'current' | 'past',
+): UseInfiniteQueryResult<Schemas['Booking'][]> {
+  return usePaginatedQuery(queryKeys.bookingList(scope), '/bookings', { scope });
+}
+
+export function useBookingQuery(bookingId: string): UseQueryResult<Schemas['Booking']> {
+  return useQuery({
+    queryKey: queryKeys.booking(bookingId),
+    queryFn: () => getJson<Schemas['Booking']>(`/bookings/${bookingId}`),
+  });
+}
+
+export function useUnreadNotificationCount(): number {
+  const query = useQuery({
+    queryKey: queryKeys.unreadNotificationCount,
+    queryFn: async () =>
+      (await getJson<Schemas['NotificationPage']>('/notifications', { limit: 1 })).unreadCount,
+  });
+  return query.data ?? 0;
+}

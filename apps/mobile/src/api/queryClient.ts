@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import type { Unsubscribe } from '../adapters';
+import { isTransientError } from './ApiError';
+
+const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 10_000,
+      gcTime: CACHE_MAX_AGE_MS,
+      retry: (failureCount, error) => failureCount < 2 && isTransientError(error),
+    },
+    // A paused mutation would pay or cancel later, when the user no longer expects it.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queryCache' });
+
+/** Loads the offline cache, unless it belongs to another user. */
+export async function restoreQueryCache(userId: string): Promise<void> {
+  await persistQueryClientRestore({
+    queryClient,
+    persister,
+    buster: userId,
+    maxAge: CACHE_MAX_AGE_MS,
+  });
+  // Anything may have changed while the app was closed.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
+export function persistQueryCache(userId: string): Unsubscribe {
+  return persistQueryClientSubscribe({
+    queryClient,
+    persister,
+    buster: userId,
+    dehydrateOptions: {
+      // The default drops a query whose last refetch failed, which is when the cache is needed.
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.queryKey[0] !== 'lookup',
+    },
+  });
+}
+
+export async function clearQueryCache(): Promise<void> {
+  queryClient.clear();
+  await persister.removeClient();
+}

@@ -1,0 +1,36 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import type { ReactElement } from 'react';
+import { useUser } from '../stores/session';
+import { colors } from '../theme';
+import { DrawerContent } from './DrawerContent';
+import { MainTabs } from './MainTabs';
+import type { DrawerRoutes } from './routes';
+import { UnbuiltScreen } from './UnbuiltScreen';
+
+const Drawer = createDrawerNavigator<DrawerRoutes>();
+
+export function MainDrawer(): ReactElement {
+  const isCustomer = useUser().role === 'customer';
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerContent {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: { width: 300 },
+        overlayColor: colors.scrim,
+      }}
+    >
+      <Drawer.Screen name="Tabs" component={MainTabs} />
+      {isCustomer && (
+        <>
+          <Drawer.Screen name="Subscriptions" component={UnbuiltScreen} />
+          <Drawer.Screen name="SavedPlaces" component={UnbuiltScreen} />
+          <Drawer.Screen name="SavedCards" component={UnbuiltScreen} />
+        </>
+      )}
+      <Drawer.Screen name="Notifications" component={UnbuiltScreen} />
+      <Drawer.Screen name="Help" component={UnbuiltScreen} />
+    </Drawer.Navigator>
+  );
+}

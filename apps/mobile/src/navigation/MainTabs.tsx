@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUser } from '../stores/session';
+import { colors, textStyles } from '../theme';
+import { Icon } from '../ui';
+import type { TabRoutes } from './routes';
+import { UnbuiltScreen } from './UnbuiltScreen';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_BAR_HEIGHT = 58;
+const TAB_ICONS = {
+  Home: 'home',
+  Bookings: 'receipt',
+  Wallet: 'wallet',
+  Jobs: 'briefcase',
+  Earnings: 'stats-chart',
+  Profile: 'person',
+} as const;
+
+export function MainTabs(): ReactElement {
+  const isCustomer = useUser().role === 'customer';
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelStyle: textStyles.label,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarIcon: ({ focused, color }) => (
+          <Icon
+            name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}
+            size={23}
+            color={color}
+          />
+        ),
+      })}
+    >
+      {isCustomer ? (
+        <>
+          <Tab.Screen name="Home" component={UnbuiltScreen} />
+          <Tab.Screen name="Bookings" component={UnbuiltScreen} />
+          <Tab.Screen name="Wallet" component={UnbuiltScreen} />
+        </>
+      ) : (
+        <>
+          <Tab.Screen name="Jobs" component={UnbuiltScreen} />
+          <Tab.Screen name="Earnings" component={UnbuiltScreen} />
+        </>
+      )}
+      <Tab.Screen name="Profile" component={UnbuiltScreen} />
+    </Tab.Navigator>
+  );
+}

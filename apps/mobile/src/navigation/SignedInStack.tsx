@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useSessionStore, useUser } from '../stores/session';
+import { MainDrawer } from './MainDrawer';
+import { Stack, useStackOptions } from './stack';
+import { UnbuiltScreen } from './UnbuiltScreen';
+import { useUserRefresh } from './useUserRefresh';
+
+export function SignedInStack(): ReactElement {
+  const isCustomer = useUser().role === 'customer';
+  const isNewAccount = useSessionStore((state) => state.isNewAccount);
+  useUserRefresh();
+
+  return (
+    <Stack.Navigator
+      initialRouteName={isCustomer && isNewAccount ? 'HomeSetup' : 'Main'}
+      screenOptions={useStackOptions()}
+    >
+      <Stack.Screen name="Main" component={MainDrawer} />
+      <Stack.Screen name="Chat" component={UnbuiltScreen} />
+      <Stack.Screen name="EditProfile" component={UnbuiltScreen} />
+      <Stack.Screen name="ChangePassword" component={UnbuiltScreen} />
+      <Stack.Screen name="NotificationSettings" component={UnbuiltScreen} />
+      <Stack.Screen name="DeleteAccount" component={UnbuiltScreen} />
+      {isCustomer ? (
+        <>
+          <Stack.Screen name="HomeSetup" component={UnbuiltScreen} />
+          <Stack.Screen name="PlaceForm" component={UnbuiltScreen} />
+          <Stack.Screen name="ServiceForm" component={UnbuiltScreen} />
+          <Stack.Screen name="LocationPicker" component={UnbuiltScreen} />
+          <Stack.Screen name="DriverSelect" component={UnbuiltScreen} />
+          <Stack.Screen name="Checkout" component={UnbuiltScreen} />
+          <Stack.Screen name="TopUp" component={UnbuiltScreen} />
+          <Stack.Screen name="PaymentProgress" component={UnbuiltScreen} />
+          <Stack.Screen name="PaymentDetail" component={UnbuiltScreen} />
+          <Stack.Screen name="Tracking" component={UnbuiltScreen} />
+          <Stack.Screen name="Rate" component={UnbuiltScreen} />
+          <Stack.Screen name="BookingDetail" component={UnbuiltScreen} />
+          <Stack.Screen name="ReportProblem" component={UnbuiltScreen} />
+          <Stack.Screen name="SubscriptionForm" component={UnbuiltScreen} />
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="JobDetail" component={UnbuiltScreen} />
+          <Stack.Screen name="JobHistory" component={UnbuiltScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,12 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { StackRoutes } from './routes';
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function useStackOptions(): NativeStackNavigationOptions {
+  return { headerShown: false, animation: useReducedMotion() ? 'none' : 'default' };
+}

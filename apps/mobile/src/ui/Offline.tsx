@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { formatDateTime } from '../lib/dates';
+import { useIsOnline } from '../stores/connection';
+import { Badge } from './Badge';
+import { Banner } from './Banner';
+
+export function OfflineBadge(): ReactElement | null {
+  return useIsOnline() ? null : <Badge label="Offline" tone="warning" icon="cloud-offline" />;
+}
+
+/** While offline, gives the reason for a disabled button. */
+export function OfflineBanner({ message }: { message: string }): ReactElement | null {
+  return useIsOnline() ? null : <Banner tone="warning" icon="cloud-offline" message={message} />;
+}
+
+/** A header subtitle with the age of cached data, while offline or after a failed refetch. */
+export function useLastUpdatedLabel(query: {
+  dataUpdatedAt: number;
+  error: unknown;
+}): string | undefined {
+  const isStale = !useIsOnline() || Boolean(query.error);
+  return isStale && query.dataUpdatedAt > 0
+    ? `Last updated: ${formatDateTime(query.dataUpdatedAt)}`
+    : undefined;
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { motion } from '../theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role and pressed feedback. */
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        style,
+        pressed && styles.dimmed,
+        pressed && !isMotionReduced && styles.scaled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.8 },
+  scaled: { transform: [{ scale: motion.pressScale }] },
+});
