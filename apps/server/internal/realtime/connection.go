@@ -1,0 +1,129 @@
+package realtime
+
+import (
+	"context"
+	"encoding/json"
+	"net/http"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
+
+	"soako/internal/apperror"
+	"soako/internal/openapi"
+)
+
+// MaxFrameBytes holds the longest message even if every character is a JSON-escaped surrogate pair.
+const MaxFrameBytes = 16 << 10
+
+const (
+	pingInterval = 25 * time.Second
+	readTimeout  = 60 * time.Second
+	writeTimeout = 10 * time.Second
+	closeTimeout = time.Second
+)
+
+// FrameHandler returns the reply to a client's frame, to be sent as JSON. The frames of one socket are handled in order.
+type FrameHandler func(socket *Socket, frame []byte) (reply any)
+
+var upgrader = websocket.Upgrader{
+	HandshakeTimeout: writeTimeout,
+	ReadBufferSize:   1 << 10,
+	WriteBufferPool:  &sync.Pool{},
+	Subprotocols:     []string{"bearer"},
+	// Android sends an Origin. Any origin is safe, since no cookie authenticates a socket.
+	CheckOrigin: func(*http.Request) bool { return true },
+	// OpenSocket's caller writes the error in the API's format.
+	Error: func(http.ResponseWriter, *http.Request, int, error) {},
+}
+
+// OpenSocket upgrades an authenticated request and serves it in the background. On an error it has written nothing.
+func (b *Broker) OpenSocket(
+	writer http.ResponseWriter, request *http.Request, userID, sessionID uuid.UUID, handleFrame FrameHandler,
+) error {
+	// Registering before the handshake means that a client misses no event published after it sees the socket open.
+	socket := newSocket(userID, sessionID)
+	if err := b.registry.add(socket); err != nil {
+		return err
+	}
+	connection, err := b.upgradeRequest(writer, request, socket)
+	if err != nil {
+		b.registry.remove(socket)
+		return err
+	}
+	go func() {
+		defer b.registry.remove(socket)
+		serveConnection(connection, socket, handleFrame)
+	}()
+	return nil
+}
+
+func (b *Broker) upgradeRequest(writer http.ResponseWriter, request *http.Request, socket *Socket) (*websocket.Conn, error) {
+	// A revocation between authentication and registration found no socket to close.
+	if err := b.closeIfRevoked(request.Context(), []*Socket{socket}); err != nil {
+		return nil, err
+	}
+	connection, err := upgrader.Upgrade(writer, request, nil)
+	if err != nil {
+		return nil, apperror.New(openapi.ErrorCodeInvalidRequest, "the request is not a WebSocket handshake")
+	}
+	return connection, nil
+}
+
+// serveConnection runs the one reader and the one writer that gorilla/websocket allows.
+func serveConnection(connection *websocket.Conn, socket *Socket, handleFrame FrameHandler) {
+	var workers sync.WaitGroup
+	for _, transfer := range []func(){
+		func() { readFrames(connection, socket, handleFrame) },
+		func() { writeFrames(connection, socket) },
+	} {
+		workers.Go(func() {
+			transfer()
+			socket.close(closeDisconnected)
+		})
+	}
+
+	<-socket.lifetime.Done()
+	reason := context.Cause(socket.lifetime).(*closeReason)
+	// Both calls fail only if the connection is already lost. Close also unblocks the reader and the writer.
+	_ = connection.WriteControl(websocket.CloseMessage,
+		websocket.FormatCloseMessage(reason.code, reason.text), time.Now().Add(closeTimeout))
+	_ = connection.Close()
+	workers.Wait()
+}
+
+func readFrames(connection *websocket.Conn, socket *Socket, handleFrame FrameHandler) {
+	extendDeadline := func(string) error { return connection.SetReadDeadline(time.Now().Add(readTimeout)) }
+	connection.SetReadLimit(MaxFrameBytes)
+	connection.SetPongHandler(extendDeadline)
+	for extendDeadline("") == nil {
+		_, frame, err := connection.ReadMessage()
+		if err != nil || socket.isClosed() {
+			return
+		}
+		reply, err := json.Marshal(handleFrame(socket, frame))
+		if err != nil {
+			return
+		}
+		socket.send(reply)
+	}
+}
+
+func writeFrames(connection *websocket.Conn, socket *Socket) {
+	pingTicker := time.NewTicker(pingInterval)
+	defer pingTicker.Stop()
+	for {
+		messageType, frame := websocket.TextMessage, []byte(nil)
+		select {
+		case <-socket.lifetime.Done():
+			return
+		case <-pingTicker.C:
+			messageType = websocket.PingMessage
+		case frame = <-socket.sendQueue:
+		}
+		if connection.SetWriteDeadline(time.Now().Add(writeTimeout)) != nil || connection.WriteMessage(messageType, frame) != nil {
+			return
+		}
+	}
+}
