@@ -15,6 +15,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"soako/dev/fakemail"
+	"soako/dev/fakepush"
 	"soako/dev/seed"
 	"soako/internal/app"
 	"soako/internal/config"
@@ -52,10 +53,12 @@ func runDevServer(ctx context.Context) (err error) {
 
 	clock := newOffsetClock()
 	mailSender := &fakemail.Sender{Output: os.Stdout}
+	pushSender := &fakepush.Sender{}
 	application, err := app.New(ctx, settings, app.Dependencies{
 		Clock:      clock,
 		Logger:     slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
 		MailSender: mailSender,
+		PushSender: pushSender,
 	})
 	if err != nil {
 		return err
@@ -67,6 +70,7 @@ func runDevServer(ctx context.Context) (err error) {
 	}
 	testRoutes := application.Router.Group("/dev", requireLoopback)
 	registerTestEndpoints(testRoutes, application, clock, mailSender)
+	pushSender.RegisterRoutes(testRoutes)
 
 	fmt.Printf("API: http://localhost:%d\nCustomer: %s\nDriver:   %s\nPassword: %s\n",
 		settings.Port, seed.CustomerEmail, seed.DriverEmail, seed.Password)

@@ -55,9 +55,9 @@ func (s *Sender) ListPushes(userID uuid.UUID) []Push {
 	return pushes
 }
 
-// RegisterRoutes adds GET /dev/pushes?userId=, which answers {items}.
-func (s *Sender) RegisterRoutes(router gin.IRouter) {
-	router.GET("/dev/pushes", func(c *gin.Context) {
+// RegisterRoutes adds GET /pushes?userId=, which answers {items}.
+func (s *Sender) RegisterRoutes(routes gin.IRoutes) {
+	routes.GET("/pushes", func(c *gin.Context) {
 		userID, err := uuid.Parse(c.Query("userId"))
 		if err != nil {
 			c.String(http.StatusBadRequest, "userId is not a UUID")

@@ -73,5 +73,10 @@ func (s *Service) DeleteExpiredSessions(ctx context.Context) error {
 }
 
 func (s *Service) revokeSessions(tx *database.Tx, condition string, args ...any) error {
-	return tx.Where(condition, args...).Delete(&session{}).Error
+	var sessionIDs []uuid.UUID
+	if err := tx.Raw("DELETE FROM sessions WHERE "+condition+" RETURNING id", args...).Scan(&sessionIDs).Error; err != nil {
+		return err
+	}
+	tx.AfterCommit(func() { s.Broker.CloseSessions(sessionIDs) })
+	return nil
 }

@@ -17,6 +17,7 @@ import (
 	"soako/internal/openapi"
 	"soako/internal/phone"
 	"soako/internal/ratelimit"
+	"soako/internal/realtime"
 	"soako/internal/usertext"
 )
 
@@ -25,6 +26,7 @@ type Service struct {
 	DB               *gorm.DB
 	Clock            clockwork.Clock
 	Limiter          *ratelimit.SharedLimiter
+	Broker           *realtime.Broker
 	SessionSecret    []byte
 	PasswordHashCost int
 	// MailSender is nil when no mail server is configured.

@@ -15,6 +15,7 @@ import (
 	"soako/internal/database"
 	"soako/internal/httpapi"
 	"soako/internal/mail"
+	"soako/internal/notifications"
 )
 
 // Dependencies are the parts that differ between the production entry, the dev entry and tests.
@@ -23,6 +24,8 @@ type Dependencies struct {
 	Logger *slog.Logger
 	// The remaining ones are nil when the operator has not configured them.
 	MailSender mail.Sender
+	// With PUSH_RELAY_URL, New builds the relay client itself, because it reads device tokens from the database.
+	PushSender notifications.PushSender
 }
 
 // App is one replica of the server.

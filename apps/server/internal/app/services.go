@@ -9,8 +9,10 @@ import (
 	"soako/internal/geocoding"
 	"soako/internal/httpapi"
 	"soako/internal/media"
+	"soako/internal/notifications"
 	"soako/internal/places"
 	"soako/internal/ratelimit"
+	"soako/internal/realtime"
 	"soako/internal/routing"
 )
 
@@ -21,8 +23,20 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	s := &httpapi.Handlers{Config: a.settings, DB: db, Clock: clock}
 	a.Services = s
 
+	broker, err := realtime.StartBroker(ctx, db, a.settings.Database.URL, a.logger)
+	if err != nil {
+		return err
+	}
+	a.closers = append(a.closers, broker.Close)
+	s.Broker = broker
+	s.Notifications = &notifications.Service{
+		DB: db, Clock: clock, Logger: a.logger, Broker: broker, PushSender: dependencies.PushSender,
+	}
+	if relay := a.settings.PushRelay; relay.URL != "" {
+		s.Notifications.PushSender = &notifications.RelayClient{DB: db, URL: relay.URL, IOSTopic: relay.IOSTopic}
+	}
 	s.Accounts = &accounts.Service{
-		DB: db, Clock: clock, Limiter: limiter, MailSender: dependencies.MailSender, Logger: a.logger,
+		DB: db, Clock: clock, Limiter: limiter, MailSender: dependencies.MailSender, Logger: a.logger, Broker: broker,
 		SessionSecret: []byte(a.settings.SessionSecret), PasswordHashCost: a.settings.PasswordHashCost,
 	}
 	a.closers = append(a.closers, func() error { s.Accounts.WaitForPendingMail(); return nil })
@@ -42,6 +56,8 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	a.jobs = []job{
 		{"refresh_address_index", 10 * time.Second, s.Geocoding.Refresh},
 		{"refresh_road_graph", 10 * time.Second, s.Routing.Refresh},
+		{"send_due_pushes", time.Second, s.Notifications.SendDuePushes},
+		{"close_revoked_sockets", 30 * time.Second, broker.CloseRevokedSockets},
 		{"delete_discarded_photos", time.Minute, s.Media.DeleteDiscardedPhotos},
 		{"delete_expired_sessions", time.Hour, s.Accounts.DeleteExpiredSessions},
 		{"delete_ended_rate_limit_windows", time.Hour, limiter.DeleteEndedWindows},

@@ -32,11 +32,18 @@ type SMTP struct {
 	RequireTLS bool   `env:"SMTP_REQUIRE_TLS" envDefault:"true"`
 }
 
+// PushRelay describes the gorush server. Without URL, alerts reach only the inbox and open sockets.
+type PushRelay struct {
+	URL      string `env:"PUSH_RELAY_URL"`
+	IOSTopic string `env:"PUSH_IOS_TOPIC" envDefault:"com.soako.app"`
+}
+
 // Config holds the settings of `soako serve`. docs/deployment.md describes each.
 type Config struct {
 	Database          Database
 	Media             Media
 	SMTP              SMTP
+	PushRelay         PushRelay
 	Host              string     `env:"HOST"`
 	Port              int        `env:"PORT" envDefault:"8080"`
 	SessionSecret     string     `env:"SESSION_SECRET,notEmpty"`

@@ -9,8 +9,10 @@ import (
 	"soako/internal/config"
 	"soako/internal/geocoding"
 	"soako/internal/media"
+	"soako/internal/notifications"
 	"soako/internal/openapi"
 	"soako/internal/places"
+	"soako/internal/realtime"
 	"soako/internal/routing"
 )
 
@@ -22,9 +24,11 @@ type Handlers struct {
 	DB     *gorm.DB
 	Clock  clockwork.Clock
 
-	Accounts  *accounts.Service
-	Media     *media.Service
-	Places    *places.Service
-	Geocoding *geocoding.Service
-	Routing   *routing.Service
+	Broker        *realtime.Broker
+	Notifications *notifications.Service
+	Accounts      *accounts.Service
+	Media         *media.Service
+	Places        *places.Service
+	Geocoding     *geocoding.Service
+	Routing       *routing.Service
 }

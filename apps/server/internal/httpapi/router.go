@@ -26,6 +26,10 @@ func NewRouter(handlers *Handlers, logger *slog.Logger) (*gin.Engine, error) {
 	if err != nil {
 		return nil, err
 	}
+	sockets, err := newSocketEndpoint(handlers, logger)
+	if err != nil {
+		return nil, err
+	}
 
 	gin.SetMode(gin.ReleaseMode)
 	router := gin.New()
@@ -47,6 +51,7 @@ func NewRouter(handlers *Handlers, logger *slog.Logger) (*gin.Engine, error) {
 
 	// Operations that read or write the raw connection register on authenticated, without validation.
 	authenticated := router.Group("", authenticateRequests(handlers.Accounts, operations), limitRequestRate(handlers.Config))
+	authenticated.GET("/ws", limitDuration(requestTimeout), sockets.openSocket)
 	authenticated.POST("/media", limitBodySize(maxUploadBytes), handlers.uploadMedia)
 
 	validated := authenticated.Group("",

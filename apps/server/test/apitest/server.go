@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm"
 
 	"soako/dev/fakemail"
+	"soako/dev/fakepush"
 	"soako/internal/app"
 	"soako/internal/config"
 	"soako/internal/database/databasetest"
@@ -32,6 +33,7 @@ type Server struct {
 	Clock *clockwork.FakeClock
 	Log   *LogBuffer
 	Mail  *fakemail.Sender
+	Push  *fakepush.Sender
 
 	t            testing.TB
 	settings     config.Config
@@ -54,7 +56,9 @@ func StartServer(t testing.TB, options ...Option) *Server {
 
 	server := Server{t: t, settings: settings, Clock: clockwork.NewFakeClockAt(StartTime), Log: &LogBuffer{}}
 	server.Mail = &fakemail.Sender{Output: io.Discard}
+	server.Push = &fakepush.Sender{}
 	server.dependencies = app.Dependencies{
+		PushSender: server.Push,
 		MailSender: server.Mail,
 		Clock:      server.Clock,
 		Logger:     slog.New(slog.NewJSONHandler(server.Log, nil)),
