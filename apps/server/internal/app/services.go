@@ -10,10 +10,13 @@ import (
 	"soako/internal/httpapi"
 	"soako/internal/media"
 	"soako/internal/notifications"
+	"soako/internal/payments"
 	"soako/internal/places"
+	"soako/internal/pricing"
 	"soako/internal/ratelimit"
 	"soako/internal/realtime"
 	"soako/internal/routing"
+	"soako/internal/wallet"
 )
 
 // buildServices constructs each service after the ones it uses, and lists the periodic jobs.
@@ -52,6 +55,9 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	if err := errors.Join(s.Geocoding.Refresh(ctx), s.Routing.Refresh(ctx)); err != nil {
 		return err
 	}
+	s.Wallet = &wallet.Service{DB: db, Clock: clock}
+	s.Pricing = &pricing.Service{DB: db, Clock: clock}
+	s.Payments = &payments.Service{DB: db, Clock: clock, Wallet: s.Wallet, Broker: s.Broker}
 
 	a.jobs = []job{
 		{"refresh_address_index", 10 * time.Second, s.Geocoding.Refresh},

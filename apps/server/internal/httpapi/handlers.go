@@ -11,9 +11,12 @@ import (
 	"soako/internal/media"
 	"soako/internal/notifications"
 	"soako/internal/openapi"
+	"soako/internal/payments"
 	"soako/internal/places"
+	"soako/internal/pricing"
 	"soako/internal/realtime"
 	"soako/internal/routing"
+	"soako/internal/wallet"
 )
 
 // Handlers implements the generated handler interface over the services.
@@ -27,6 +30,9 @@ type Handlers struct {
 	Broker        *realtime.Broker
 	Notifications *notifications.Service
 	Accounts      *accounts.Service
+	Wallet        *wallet.Service
+	Pricing       *pricing.Service
+	Payments      *payments.Service
 	Media         *media.Service
 	Places        *places.Service
 	Geocoding     *geocoding.Service
