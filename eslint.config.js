@@ -93,6 +93,7 @@ module.exports = defineConfig([
         'error',
         {
           paths: [
+            { name: 'zod', message: 'Use zod/mini, which keeps the bundle smaller.' },
             ...DEVICE_MODULES.map((name) => ({ name, message: 'Use getAdapters().' })),
             {
               name: '@expo/vector-icons',

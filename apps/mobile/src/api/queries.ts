@@ -1,14 +1,21 @@
 // Queries that several features read. A feature keeps its own queries in its directory.
 import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import { setServerTime } from '../lib/dates';
 import { getJson } from './client';
 import { getItems, usePaginatedQuery } from './pagination';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 
+async function fetchConfig(): Promise<Schemas['Config']> {
+  const config = await getJson<Schemas['Config']>('/config');
+  setServerTime(config.serverTime);
+  return config;
+}
+
 export function useConfigQuery(): UseQueryResult<Schemas['Config']> {
   return useQuery({
     queryKey: queryKeys.config,
-    queryFn: () => getJson<Schemas['Config']>('/config'),
+    queryFn: fetchConfig,
   });
 }
 

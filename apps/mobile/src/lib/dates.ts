@@ -7,8 +7,19 @@ extend(timezone);
 
 export const ACCRA_TIME_ZONE = 'Africa/Accra';
 
+let serverClockOffsetMs = 0;
+
+export function setServerTime(serverTime: ConfigType): void {
+  serverClockOffsetMs = dayjs(serverTime).valueOf() - Date.now();
+}
+
+/** Epoch milliseconds on the server's clock, since a phone's clock may be wrong. */
+export function getNow(): number {
+  return Date.now() + serverClockOffsetMs;
+}
+
 /** An instant (default: now) in Accra time, whatever the phone's own zone. */
-export function toAccraTime(instant?: ConfigType): Dayjs {
+export function toAccraTime(instant: ConfigType = getNow()): Dayjs {
   return dayjs(instant).tz(ACCRA_TIME_ZONE);
 }
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useConfigQuery } from '../api/queries';
 import { useSessionStore, useUser } from '../stores/session';
 import { MainDrawer } from './MainDrawer';
 import { Stack, useStackOptions } from './stack';
@@ -9,6 +10,8 @@ export function SignedInStack(): ReactElement {
   const isCustomer = useUser().role === 'customer';
   const isNewAccount = useSessionStore((state) => state.isNewAccount);
   useUserRefresh();
+  // Keeps the offset to the server's clock current.
+  useConfigQuery();
 
   return (
     <Stack.Navigator

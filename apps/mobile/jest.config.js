@@ -1,0 +1,17 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/libraryMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // FlashList ships ES modules only.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+    ),
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
