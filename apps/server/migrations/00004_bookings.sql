@@ -11,8 +11,15 @@ CREATE TABLE drivers (
     location_at  timestamptz,
     rating_avg   double precision NOT NULL DEFAULT 0 CHECK (rating_avg BETWEEN 0 AND 5),
     rating_count integer NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
+    -- (lng, lat). An offline driver's is rounded to about 500 m, so a search cannot locate their home.
+    search_position point GENERATED ALWAYS AS (CASE
+        WHEN online THEN point(lng, lat)
+        ELSE point(round(lng / 0.0045) * 0.0045, round(lat / 0.0045) * 0.0045)
+    END) STORED,
     CONSTRAINT drivers_whole_position CHECK (num_nulls(lat, lng, location_at) IN (0, 3))
 );
+CREATE INDEX drivers_search_now ON drivers USING gist (search_position) WHERE verified AND online;
+CREATE INDEX drivers_search_scheduled ON drivers USING gist (search_position) WHERE verified;
 
 CREATE TABLE subscriptions (
     id           uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -41,6 +48,12 @@ CREATE TABLE bookings (
     customer_id          uuid NOT NULL REFERENCES users,
     -- While the booking is pending, the driver who holds the offer.
     driver_id            uuid REFERENCES drivers,
+    chosen_driver_id     uuid REFERENCES drivers,
+    -- Every driver who has held the offer. Nobody receives it twice.
+    offered_driver_ids   uuid[] NOT NULL DEFAULT '{}',
+    offered_at           timestamptz NOT NULL DEFAULT now(),
+    -- While the booking is pending, when the dispatch job next examines it.
+    dispatch_due_at      timestamptz NOT NULL DEFAULT now(),
     service              service_name NOT NULL,
     details              jsonb NOT NULL,
     place_id             uuid REFERENCES places ON DELETE SET NULL,
@@ -76,12 +89,16 @@ CREATE TABLE bookings (
     arrived_at           timestamptz,
     in_progress_at       timestamptz,
     ended_at             timestamptz,
+    is_open              boolean NOT NULL GENERATED ALWAYS AS (ended_at IS NULL) STORED,
     CONSTRAINT bookings_ended_when_terminal
         CHECK ((ended_at IS NOT NULL) = (status IN ('completed', 'cancelled', 'failed'))),
     CONSTRAINT bookings_accepted_by_a_driver CHECK (driver_id IS NOT NULL OR status IN ('pending', 'cancelled'))
 );
-CREATE INDEX ON bookings (customer_id, sequence);
-CREATE INDEX ON bookings (driver_id, sequence);
+CREATE INDEX ON bookings (customer_id, is_open, sequence);
+CREATE INDEX ON bookings (driver_id, is_open, sequence);
+CREATE INDEX ON bookings (dispatch_due_at) WHERE status = 'pending';
+CREATE INDEX bookings_awaiting_start ON bookings (coalesce(scheduled_for, assigned_at)) WHERE status = 'assigned';
+CREATE INDEX bookings_earnings ON bookings (driver_id, ended_at) WHERE status = 'completed';
 CREATE INDEX ON bookings (reference);
 CREATE INDEX ON bookings (place_id) WHERE place_id IS NOT NULL;
 CREATE UNIQUE INDEX bookings_one_per_occurrence ON bookings (subscription_id, scheduled_for)
@@ -117,3 +134,4 @@ CREATE TABLE problem_reports (
 );
 CREATE INDEX ON problem_reports (booking_id);
 CREATE INDEX ON problem_reports (customer_id);
+CREATE UNIQUE INDEX problem_reports_one_open_per_booking ON problem_reports (booking_id) WHERE applied_at IS NULL;
