@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"soako/internal/accounts"
+	"soako/internal/drivers"
 	"soako/internal/geocoding"
 	"soako/internal/httpapi"
 	"soako/internal/media"
@@ -58,6 +59,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	s.Wallet = &wallet.Service{DB: db, Clock: clock}
 	s.Pricing = &pricing.Service{DB: db, Clock: clock}
 	s.Payments = &payments.Service{DB: db, Clock: clock, Wallet: s.Wallet, Broker: s.Broker}
+	s.Drivers = &drivers.Service{DB: db, Clock: clock}
 
 	a.jobs = []job{
 		{"refresh_address_index", 10 * time.Second, s.Geocoding.Refresh},

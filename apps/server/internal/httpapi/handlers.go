@@ -7,6 +7,7 @@ import (
 
 	"soako/internal/accounts"
 	"soako/internal/config"
+	"soako/internal/drivers"
 	"soako/internal/geocoding"
 	"soako/internal/media"
 	"soako/internal/notifications"
@@ -37,4 +38,5 @@ type Handlers struct {
 	Places        *places.Service
 	Geocoding     *geocoding.Service
 	Routing       *routing.Service
+	Drivers       *drivers.Service
 }
