@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"soako/internal/accounts"
+	"soako/internal/bookings"
 	"soako/internal/drivers"
 	"soako/internal/geocoding"
 	"soako/internal/httpapi"
@@ -14,8 +15,10 @@ import (
 	"soako/internal/payments"
 	"soako/internal/places"
 	"soako/internal/pricing"
+	"soako/internal/problemreports"
 	"soako/internal/ratelimit"
 	"soako/internal/realtime"
+	"soako/internal/reviews"
 	"soako/internal/routing"
 	"soako/internal/wallet"
 )
@@ -60,8 +63,16 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	s.Pricing = &pricing.Service{DB: db, Clock: clock}
 	s.Payments = &payments.Service{DB: db, Clock: clock, Wallet: s.Wallet, Broker: s.Broker}
 	s.Drivers = &drivers.Service{DB: db, Clock: clock}
+	s.Bookings = &bookings.Service{
+		DB: db, Clock: clock, Drivers: s.Drivers, Payments: s.Payments, Notifications: s.Notifications, Broker: broker,
+	}
+	s.Reviews = &reviews.Service{DB: db, Clock: clock}
+	s.ProblemReports = &problemreports.Service{DB: db, Clock: clock, Bookings: s.Bookings, Notifications: s.Notifications}
 
 	a.jobs = []job{
+		{"apply_problem_resolutions", 5 * time.Second, s.ProblemReports.ApplyResolutions},
+		{"end_stranded_bookings", 5 * time.Second, s.Bookings.EndStrandedBookings},
+		{"dispatch_due_bookings", 2 * time.Second, s.Bookings.DispatchDueBookings},
 		{"refresh_address_index", 10 * time.Second, s.Geocoding.Refresh},
 		{"refresh_road_graph", 10 * time.Second, s.Routing.Refresh},
 		{"send_due_pushes", time.Second, s.Notifications.SendDuePushes},

@@ -15,7 +15,8 @@ import (
 	"soako/internal/openapi"
 )
 
-const chatPeriodAfterEnd = 24 * time.Hour
+// ChatGracePeriod is how long the chat stays writable after a terminal status.
+const ChatGracePeriod = 24 * time.Hour
 
 // Draft is a priced request with a copy of its location. Checkout stores it as JSON until the payment succeeds.
 type Draft struct {
@@ -84,7 +85,7 @@ func (b Booking) GetChatClosingTime() *time.Time {
 	if b.EndedAt == nil {
 		return nil
 	}
-	return new(b.EndedAt.Add(chatPeriodAfterEnd))
+	return new(b.EndedAt.Add(ChatGracePeriod))
 }
 
 // GetParticipantIDs returns the customer and, if there is one, the current driver.

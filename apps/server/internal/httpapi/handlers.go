@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"soako/internal/accounts"
+	"soako/internal/bookings"
 	"soako/internal/config"
 	"soako/internal/drivers"
 	"soako/internal/geocoding"
@@ -15,7 +16,9 @@ import (
 	"soako/internal/payments"
 	"soako/internal/places"
 	"soako/internal/pricing"
+	"soako/internal/problemreports"
 	"soako/internal/realtime"
+	"soako/internal/reviews"
 	"soako/internal/routing"
 	"soako/internal/wallet"
 )
@@ -28,15 +31,18 @@ type Handlers struct {
 	DB     *gorm.DB
 	Clock  clockwork.Clock
 
-	Broker        *realtime.Broker
-	Notifications *notifications.Service
-	Accounts      *accounts.Service
-	Wallet        *wallet.Service
-	Pricing       *pricing.Service
-	Payments      *payments.Service
-	Media         *media.Service
-	Places        *places.Service
-	Geocoding     *geocoding.Service
-	Routing       *routing.Service
-	Drivers       *drivers.Service
+	Broker         *realtime.Broker
+	Notifications  *notifications.Service
+	Accounts       *accounts.Service
+	Wallet         *wallet.Service
+	Pricing        *pricing.Service
+	Payments       *payments.Service
+	Media          *media.Service
+	Places         *places.Service
+	Geocoding      *geocoding.Service
+	Routing        *routing.Service
+	Drivers        *drivers.Service
+	Bookings       *bookings.Service
+	Reviews        *reviews.Service
+	ProblemReports *problemreports.Service
 }

@@ -1,0 +1,71 @@
+package bookings
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"soako/internal/database"
+	"soako/internal/openapi"
+)
+
+// participantBookings has one row for each participant of a booking. Unlike an OR of the two columns, it lets
+// PostgreSQL merge two index scans and stop at the end of the page.
+const participantBookings = `(
+	SELECT customer_id AS viewer_id, * FROM bookings UNION ALL SELECT driver_id, * FROM bookings) AS bookings`
+
+const viewColumns = `bookings.*,
+	customers.name AS customer_name, customers.phone AS customer_phone,
+	driver_users.name AS driver_name, driver_users.phone AS driver_phone,
+	drivers.vehicle AS driver_vehicle, drivers.number_plate AS driver_number_plate,
+	drivers.rating_avg AS driver_rating_avg, drivers.rating_count AS driver_rating_count,
+	drivers.lat AS driver_lat, drivers.lng AS driver_lng,
+	payments.id AS payment_id, payments.method AS payment_method, payments.status AS payment_status,
+	reviews.id AS review_id, reviews.stars AS review_stars, reviews.comment AS review_comment,
+	reviews.created_at AS review_created_at,
+	(SELECT count(*) FROM messages WHERE booking_id = bookings.id AND sender_id <> viewer_id AND sequence > coalesce(
+		(SELECT sequence FROM read_markers WHERE booking_id = bookings.id AND user_id = viewer_id), 0)
+	) AS unread_message_count`
+
+const viewJoins = `
+	JOIN users AS customers ON customers.id = bookings.customer_id
+	LEFT JOIN users AS driver_users ON driver_users.id = bookings.driver_id
+	LEFT JOIN drivers ON drivers.user_id = bookings.driver_id
+	LEFT JOIN payments ON payments.booking_id = bookings.id
+	LEFT JOIN reviews ON reviews.booking_id = bookings.id`
+
+func selectViews(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return db.Table(participantBookings).Select(viewColumns).Joins(viewJoins).Where("viewer_id = ?", viewerID)
+}
+
+// GetBooking returns a booking as its customer or current driver sees it, and not_found to anyone else.
+func (s *Service) GetBooking(ctx context.Context, userID, id uuid.UUID) (openapi.Booking, error) {
+	return s.findResponse(s.DB.WithContext(ctx), userID, id)
+}
+
+func (s *Service) findResponse(db *gorm.DB, userID, id uuid.UUID) (openapi.Booking, error) {
+	var row view
+	if err := selectViews(db, userID).Where("bookings.id = ?", id).Take(&row).Error; err != nil {
+		return openapi.Booking{}, database.MapNotFound(err, "booking", id)
+	}
+	return row.toResponse(s.Clock.Now()), nil
+}
+
+// ListBookings returns the user's bookings as customer or driver. A driver's past leaves out offers never accepted.
+func (s *Service) ListBookings(
+	ctx context.Context, userID uuid.UUID, params openapi.ListBookingsParams,
+) (openapi.BookingPage, error) {
+	scopeCondition := "is_open"
+	if params.Scope == openapi.ListBookingsParamsScopePast {
+		scopeCondition = "NOT is_open AND (viewer_id = bookings.customer_id OR assigned_at IS NOT NULL)"
+	}
+	rows, nextCursor, err := database.FindPage(selectViews(s.DB.WithContext(ctx), userID).Where(scopeCondition),
+		database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}, func(row view) int64 { return row.Sequence })
+
+	page := openapi.BookingPage{Items: make([]openapi.Booking, len(rows)), NextCursor: nextCursor}
+	for index, row := range rows {
+		page.Items[index] = row.toResponse(s.Clock.Now())
+	}
+	return page, err
+}
