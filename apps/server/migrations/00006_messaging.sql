@@ -81,8 +81,8 @@ CREATE TABLE tracking_states (
     -- The booking status that the route was computed for.
     route_status     text NOT NULL,
     route_updated_at timestamptz NOT NULL,
-    polyline         text,
-    distance_meters  integer,
-    eta_minutes      integer,
+    polyline         text NOT NULL,
+    distance_meters  integer NOT NULL,
+    eta_minutes      integer NOT NULL,
     is_nearby_sent   boolean NOT NULL DEFAULT false
 );

@@ -7,6 +7,7 @@ import (
 
 	"soako/internal/accounts"
 	"soako/internal/bookings"
+	"soako/internal/chat"
 	"soako/internal/drivers"
 	"soako/internal/geocoding"
 	"soako/internal/httpapi"
@@ -20,6 +21,7 @@ import (
 	"soako/internal/realtime"
 	"soako/internal/reviews"
 	"soako/internal/routing"
+	"soako/internal/tracking"
 	"soako/internal/wallet"
 )
 
@@ -66,6 +68,10 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	s.Bookings = &bookings.Service{
 		DB: db, Clock: clock, Drivers: s.Drivers, Payments: s.Payments, Notifications: s.Notifications, Broker: broker,
 	}
+	s.Chat = &chat.Service{DB: db, Clock: clock, Broker: broker, Notifications: s.Notifications}
+	s.Tracking = &tracking.Service{
+		DB: db, Clock: clock, Broker: broker, Notifications: s.Notifications, Drivers: s.Drivers, Routing: s.Routing,
+	}
 	s.Reviews = &reviews.Service{DB: db, Clock: clock}
 	s.ProblemReports = &problemreports.Service{DB: db, Clock: clock, Bookings: s.Bookings, Notifications: s.Notifications}
 
@@ -75,6 +81,8 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 		{"dispatch_due_bookings", 2 * time.Second, s.Bookings.DispatchDueBookings},
 		{"refresh_address_index", 10 * time.Second, s.Geocoding.Refresh},
 		{"refresh_road_graph", 10 * time.Second, s.Routing.Refresh},
+		{"delete_ended_tracking_states", time.Minute, s.Tracking.DeleteEndedStates},
+		{"send_due_chat_alerts", time.Second, s.Chat.SendDueAlerts},
 		{"send_due_pushes", time.Second, s.Notifications.SendDuePushes},
 		{"close_revoked_sockets", 30 * time.Second, broker.CloseRevokedSockets},
 		{"delete_discarded_photos", time.Minute, s.Media.DeleteDiscardedPhotos},

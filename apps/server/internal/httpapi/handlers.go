@@ -7,6 +7,7 @@ import (
 
 	"soako/internal/accounts"
 	"soako/internal/bookings"
+	"soako/internal/chat"
 	"soako/internal/config"
 	"soako/internal/drivers"
 	"soako/internal/geocoding"
@@ -20,6 +21,7 @@ import (
 	"soako/internal/realtime"
 	"soako/internal/reviews"
 	"soako/internal/routing"
+	"soako/internal/tracking"
 	"soako/internal/wallet"
 )
 
@@ -43,6 +45,8 @@ type Handlers struct {
 	Routing        *routing.Service
 	Drivers        *drivers.Service
 	Bookings       *bookings.Service
+	Chat           *chat.Service
+	Tracking       *tracking.Service
 	Reviews        *reviews.Service
 	ProblemReports *problemreports.Service
 }

@@ -20,9 +20,9 @@ import (
 const maxRequestIDBytes = 100
 
 type clientFrame struct {
-	Event     string  `json:"event"`
-	Data      any     `json:"data"`
-	RequestID *string `json:"requestId"`
+	Event     string          `json:"event"`
+	Data      json.RawMessage `json:"data"`
+	RequestID *string         `json:"requestId"`
 }
 
 type ackFrame struct {
@@ -102,10 +102,11 @@ func (e *socketEndpoint) validateFrame(frame *clientFrame) error {
 	if id := frame.RequestID; id != nil && (*id == "" || len(*id) > maxRequestIDBytes) {
 		return apperror.NewInvalidField("requestId", fmt.Sprintf("must have 1 to %d bytes", maxRequestIDBytes))
 	}
-	if frame.Data == nil {
-		frame.Data = map[string]any{}
+	var data any
+	if json.Unmarshal(frame.Data, &data) != nil || data == nil {
+		data = map[string]any{}
 	}
-	if err := schema.Value.VisitJSON(frame.Data); err != nil {
+	if err := schema.Value.VisitJSON(data); err != nil {
 		return describeValidationError(err)
 	}
 	return nil
