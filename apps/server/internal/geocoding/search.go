@@ -105,7 +105,7 @@ func (gazetteer *gazetteer) listCandidates(words []string, origin geo.Point) []c
 func (index *termIndex) matchNames(words []string) []nameMatch {
 	matches := make([]nameMatch, len(index.names))
 	wordMatches := make([]nameMatch, len(index.names))
-	for _, word := range words {
+	for _, word := range slices.Compact(slices.Sorted(slices.Values(words))) {
 		missingWordCost := math.Inf(1)
 		if containsDigit(word) || slices.Contains(fillerWords, word) {
 			missingWordCost = ignoredWordCost

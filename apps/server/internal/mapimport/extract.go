@@ -28,6 +28,7 @@ type road struct {
 	nodeIDs  []osm.NodeID
 	class    mapdata.RoadClass
 	isOneWay bool
+	quadkey  uint64
 }
 
 // outline is a named feature whose geometry is a way.
@@ -71,12 +72,12 @@ func (extract *extract) addRelation(relation *osm.Relation) {
 
 func (extract *extract) addWay(way *osm.Way) {
 	extract.orphans.addWay(way)
-	if class, isRoad := getRoadClass(way.Tags); isRoad {
+	if class, isRoad := getRoadClass(way.Tags); isRoad && len(way.Nodes) > 1 {
 		nodeIDs, direction := extract.requestNodes(way), getDirection(way.Tags)
 		if direction == backwardOnly {
 			slices.Reverse(nodeIDs)
 		}
-		extract.roads = append(extract.roads, road{nodeIDs, class, direction != bothDirections})
+		extract.roads = append(extract.roads, road{nodeIDs: nodeIDs, class: class, isOneWay: direction != bothDirections})
 	}
 	if feature, isFeature := parseFeature(way.Tags, osm.TypeWay); isFeature {
 		extract.outlines = append(extract.outlines, outline{feature, extract.requestNodes(way)})

@@ -1,6 +1,11 @@
 package mapimport
 
 import (
+	"cmp"
+	"slices"
+
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/maptile"
 	"github.com/paulmach/osm"
 
 	"soako/internal/mapdata"
@@ -9,6 +14,7 @@ import (
 // buildRoadNetwork returns the segments of the largest network in which every junction can be
 // reached from every other. A point that snapped to any other road would have no route.
 func (extract *extract) buildRoadNetwork() []mapdata.RoadSegment {
+	extract.sortRoadsByTile()
 	segments := extract.splitRoads()
 	isConnected := findLargestComponent(segments)
 	junctions := numbering[int32]{}
@@ -21,6 +27,16 @@ func (extract *extract) buildRoadNetwork() []mapdata.RoadSegment {
 		}
 	}
 	return network
+}
+
+// sortRoadsByTile gives nearby junctions nearby numbers, which saves route search cache misses.
+func (extract *extract) sortRoadsByTile() {
+	const zoom = 17
+	for index, road := range extract.roads {
+		point := extract.points[road.nodeIDs[0]]
+		extract.roads[index].quadkey = maptile.At(orb.Point{point.Lng, point.Lat}, zoom).Quadkey()
+	}
+	slices.SortStableFunc(extract.roads, func(a, b road) int { return cmp.Compare(a.quadkey, b.quadkey) })
 }
 
 // splitRoads cuts each road at its junctions, and where the extract's boundary interrupts it.
