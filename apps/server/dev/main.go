@@ -16,6 +16,7 @@ import (
 
 	"soako/dev/fakemail"
 	"soako/dev/fakepush"
+	"soako/dev/maproads"
 	"soako/dev/seed"
 	"soako/internal/app"
 	"soako/internal/config"
@@ -68,6 +69,7 @@ func runDevServer(ctx context.Context) (err error) {
 	if err := seed.InsertSampleData(ctx, application.Services); err != nil {
 		return err
 	}
+	application.Router.GET("/dev/map/roads", maproads.NewHandler(application.Services.DB))
 	testRoutes := application.Router.Group("/dev", requireLoopback)
 	registerTestEndpoints(testRoutes, application, clock, mailSender)
 	pushSender.RegisterRoutes(testRoutes)
