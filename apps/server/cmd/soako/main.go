@@ -10,9 +10,11 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"gorm.io/gorm"
 
 	"soako/internal/config"
 	"soako/internal/database"
+	"soako/internal/mapimport"
 )
 
 const usage = `usage:
@@ -35,15 +37,17 @@ func runCommand(ctx context.Context, args []string, variables map[string]string)
 	case len(args) == 1 && args[0] == "serve":
 		return runServer(ctx, variables)
 	case len(args) == 1 && args[0] == "migrate":
-		return runMigrations(ctx, variables)
+		return runOnMigratedDatabase(ctx, variables, func(*gorm.DB) error { return nil })
 	case len(args) == 2 && args[0] == "import-map":
-		return runMapImport(ctx, variables, args[1])
+		return runOnMigratedDatabase(ctx, variables, func(db *gorm.DB) error {
+			return mapimport.ImportFile(ctx, db, args[1], os.Stdout)
+		})
 	default:
 		return errors.New(usage)
 	}
 }
 
-func runMigrations(ctx context.Context, variables map[string]string) error {
+func runOnMigratedDatabase(ctx context.Context, variables map[string]string, run func(*gorm.DB) error) error {
 	settings, err := config.ParseDatabase(variables)
 	if err != nil {
 		return err
@@ -52,5 +56,5 @@ func runMigrations(ctx context.Context, variables map[string]string) error {
 	if err != nil {
 		return err
 	}
-	return database.Close(db)
+	return errors.Join(run(db), database.Close(db))
 }

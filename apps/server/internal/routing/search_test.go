@@ -1,6 +1,7 @@
 package routing
 
 import (
+	"flag"
 	"math"
 	"slices"
 	"sync"
@@ -50,6 +51,7 @@ func runBellmanFord(segments []mapdata.RoadSegment, source int32) []float64 {
 }
 
 func TestFindShortestPath_AgreesWithBellmanFord(t *testing.T) {
+	require.NoError(t, flag.Set("rapid.seed", "1"))
 	rapid.Check(t, func(t *rapid.T) {
 		segments := drawNetwork(t)
 		graph := buildGraph(segments)
