@@ -62,7 +62,7 @@ test('removes the token and the cached data when the session ends', async () => 
   await act(() => endSession('signed_out'));
   expect(queryClient.getQueryData(queryKeys.wallet)).toBeUndefined();
   expect(await getAdapters().secureStore.getItem('session')).toBeNull();
-  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toBeNull());
+  expect(await AsyncStorage.getItem('queryCache')).toBeNull();
 });
 
 test('restores cached data after a restart', async () => {

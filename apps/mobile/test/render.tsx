@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, waitFor } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
+import { ActivityIndicator, Modal, RefreshControl, ScrollView, TextInput } from 'react-native';
 import { getAdapters } from '../src/adapters';
 import { queryClient } from '../src/api/queryClient';
 import type { Schemas } from '../src/api/types';
@@ -11,6 +12,10 @@ import { useConnectionStore } from '../src/stores/connection';
 import { useSessionStore } from '../src/stores/session';
 import { ToastHost } from '../src/ui';
 import { buildUser } from './builders';
+
+// React Native loads components on first use. With an empty transform cache, that would
+// take up the timeout of a findBy query.
+void [ActivityIndicator, Modal, RefreshControl, ScrollView, TextInput];
 
 const Stack = createNativeStackNavigator();
 

@@ -6,6 +6,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import type { Unsubscribe } from '../adapters';
+import { useSessionStore } from '../stores/session';
 import { isTransientError } from './ApiError';
 
 const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
@@ -22,7 +23,17 @@ export const queryClient = new QueryClient({
   },
 });
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queryCache' });
+const persister = createAsyncStoragePersister({
+  key: 'queryCache',
+  storage: {
+    getItem: (key) => AsyncStorage.getItem(key),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    // Writes are throttled, so one may still be due when the session ends.
+    setItem: async (key, value) => {
+      if (useSessionStore.getState().token) await AsyncStorage.setItem(key, value);
+    },
+  },
+});
 
 /** Loads the offline cache, unless it belongs to another user. */
 export async function restoreQueryCache(userId: string): Promise<void> {

@@ -15,7 +15,7 @@ test('uploads a photo from the camera', async () => {
   fakeApi.onPost('/media').reply(201, { url: '/media/1' });
   const onChange = await renderField();
   fireEvent.press(screen.getByRole('button', { name: 'Camera' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Take photo' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Take photo', disabled: false }));
   await waitFor(() => expect(onChange).toHaveBeenCalledWith(['/media/1']));
 });
 
