@@ -14,4 +14,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+// The first test that starts the whole app also compiles it when the transform cache is empty.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000 };
