@@ -14,6 +14,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"soako/dev/fakegateway"
 	"soako/dev/fakemail"
 	"soako/dev/fakepush"
 	"soako/dev/maproads"
@@ -54,12 +55,14 @@ func runDevServer(ctx context.Context) (err error) {
 
 	clock := newOffsetClock()
 	mailSender := &fakemail.Sender{Output: os.Stdout}
+	gateway := fakegateway.New(clock)
 	pushSender := &fakepush.Sender{}
 	application, err := app.New(ctx, settings, app.Dependencies{
-		Clock:      clock,
-		Logger:     slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
-		MailSender: mailSender,
-		PushSender: pushSender,
+		Clock:          clock,
+		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
+		MailSender:     mailSender,
+		PushSender:     pushSender,
+		PaymentGateway: gateway,
 	})
 	if err != nil {
 		return err
@@ -73,6 +76,7 @@ func runDevServer(ctx context.Context) (err error) {
 	testRoutes := application.Router.Group("/dev", requireLoopback)
 	registerTestEndpoints(testRoutes, application, clock, mailSender)
 	pushSender.RegisterRoutes(testRoutes)
+	gateway.RegisterRoutes(application.Router)
 
 	fmt.Printf("API: http://localhost:%d\nCustomer: %s\nDriver:   %s\nPassword: %s\n",
 		settings.Port, seed.CustomerEmail, seed.DriverEmail, seed.Password)

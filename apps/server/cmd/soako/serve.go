@@ -11,6 +11,7 @@ import (
 	"soako/internal/app"
 	"soako/internal/config"
 	"soako/internal/mail"
+	"soako/internal/payments"
 )
 
 func runServer(ctx context.Context, variables map[string]string) error {
@@ -24,6 +25,11 @@ func runServer(ctx context.Context, variables map[string]string) error {
 	}
 	if settings.SMTP.Host != "" {
 		if dependencies.MailSender, err = mail.NewSMTPSender(settings.SMTP); err != nil {
+			return err
+		}
+	}
+	if gateway := settings.PaymentGateway; gateway.URL != "" {
+		if dependencies.PaymentGateway, err = payments.NewHTTPGateway(gateway.URL, gateway.APIKey); err != nil {
 			return err
 		}
 	}

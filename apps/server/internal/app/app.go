@@ -16,6 +16,7 @@ import (
 	"soako/internal/httpapi"
 	"soako/internal/mail"
 	"soako/internal/notifications"
+	"soako/internal/payments"
 )
 
 // Dependencies are the parts that differ between the production entry, the dev entry and tests.
@@ -23,7 +24,8 @@ type Dependencies struct {
 	Clock  clockwork.Clock
 	Logger *slog.Logger
 	// The remaining ones are nil when the operator has not configured them.
-	MailSender mail.Sender
+	MailSender     mail.Sender
+	PaymentGateway payments.PaymentGateway
 	// With PUSH_RELAY_URL, New builds the relay client itself, because it reads device tokens from the database.
 	PushSender notifications.PushSender
 }

@@ -8,6 +8,7 @@ import (
 	"soako/internal/accounts"
 	"soako/internal/bookings"
 	"soako/internal/chat"
+	"soako/internal/checkout"
 	"soako/internal/drivers"
 	"soako/internal/geocoding"
 	"soako/internal/httpapi"
@@ -68,6 +69,12 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	s.Bookings = &bookings.Service{
 		DB: db, Clock: clock, Drivers: s.Drivers, Payments: s.Payments, Notifications: s.Notifications, Broker: broker,
 	}
+	s.Checkout = &checkout.Service{
+		DB: db, Clock: clock, Logger: a.logger,
+		Gateway: dependencies.PaymentGateway, WebhookSecret: []byte(a.settings.PaymentGateway.WebhookSecret),
+		Bookings: s.Bookings, Drivers: s.Drivers, Geocoding: s.Geocoding, Notifications: s.Notifications,
+		Payments: s.Payments, Places: s.Places, Pricing: s.Pricing, Routing: s.Routing, Wallet: s.Wallet,
+	}
 	s.Chat = &chat.Service{DB: db, Clock: clock, Broker: broker, Notifications: s.Notifications}
 	s.Tracking = &tracking.Service{
 		DB: db, Clock: clock, Broker: broker, Notifications: s.Notifications, Drivers: s.Drivers, Routing: s.Routing,
@@ -76,6 +83,9 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	s.ProblemReports = &problemreports.Service{DB: db, Clock: clock, Bookings: s.Bookings, Notifications: s.Notifications}
 
 	a.jobs = []job{
+		{"poll_open_payments", time.Second, s.Checkout.PollOpenPayments},
+		{"expire_payments", time.Second, s.Checkout.ExpirePayments},
+		{"poll_abandoned_payments", 5 * time.Second, s.Checkout.PollAbandonedPayments},
 		{"apply_problem_resolutions", 5 * time.Second, s.ProblemReports.ApplyResolutions},
 		{"end_stranded_bookings", 5 * time.Second, s.Bookings.EndStrandedBookings},
 		{"dispatch_due_bookings", 2 * time.Second, s.Bookings.DispatchDueBookings},
@@ -86,6 +96,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 		{"send_due_pushes", time.Second, s.Notifications.SendDuePushes},
 		{"close_revoked_sockets", 30 * time.Second, broker.CloseRevokedSockets},
 		{"delete_discarded_photos", time.Minute, s.Media.DeleteDiscardedPhotos},
+		{"delete_expired_idempotency_keys", time.Hour, s.Checkout.DeleteExpiredIdempotencyKeys},
 		{"delete_expired_sessions", time.Hour, s.Accounts.DeleteExpiredSessions},
 		{"delete_ended_rate_limit_windows", time.Hour, limiter.DeleteEndedWindows},
 	}

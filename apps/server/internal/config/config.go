@@ -38,12 +38,21 @@ type PushRelay struct {
 	IOSTopic string `env:"PUSH_IOS_TOPIC" envDefault:"com.soako.app"`
 }
 
+// PaymentGateway describes the gateway. Without URL, mobile money and cards are unavailable.
+// Without WebhookSecret, every webhook is refused and payments settle by polling.
+type PaymentGateway struct {
+	URL           string `env:"PAYMENT_GATEWAY_URL"`
+	APIKey        string `env:"PAYMENT_GATEWAY_KEY"`
+	WebhookSecret string `env:"PAYMENT_WEBHOOK_SECRET"`
+}
+
 // Config holds the settings of `soako serve`. docs/deployment.md describes each.
 type Config struct {
 	Database          Database
 	Media             Media
 	SMTP              SMTP
 	PushRelay         PushRelay
+	PaymentGateway    PaymentGateway
 	Host              string     `env:"HOST"`
 	Port              int        `env:"PORT" envDefault:"8080"`
 	SessionSecret     string     `env:"SESSION_SECRET,notEmpty"`

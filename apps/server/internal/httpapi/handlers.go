@@ -8,6 +8,7 @@ import (
 	"soako/internal/accounts"
 	"soako/internal/bookings"
 	"soako/internal/chat"
+	"soako/internal/checkout"
 	"soako/internal/config"
 	"soako/internal/drivers"
 	"soako/internal/geocoding"
@@ -39,6 +40,7 @@ type Handlers struct {
 	Wallet         *wallet.Service
 	Pricing        *pricing.Service
 	Payments       *payments.Service
+	Checkout       *checkout.Service
 	Media          *media.Service
 	Places         *places.Service
 	Geocoding      *geocoding.Service

@@ -14,9 +14,5 @@ func (h *Handlers) GetRoute(_ context.Context, request openapi.GetRouteRequestOb
 	if err := cmp.Or(geo.RequireInGhana("fromLat", from), geo.RequireInGhana("toLat", to)); err != nil {
 		return nil, err
 	}
-	route := h.Routing.FindRoute(from, to)
-	return openapi.GetRoute200JSONResponse{
-		DistanceMeters: route.DistanceMeters, DurationSeconds: route.DurationSeconds,
-		IsEstimate: route.IsEstimate, Polyline: route.EncodePolyline(),
-	}, nil
+	return openapi.GetRoute200JSONResponse(h.Routing.FindRoute(from, to).ToResponse()), nil
 }

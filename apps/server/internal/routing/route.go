@@ -7,6 +7,7 @@ import (
 
 	"soako/internal/geo"
 	"soako/internal/mapdata"
+	"soako/internal/openapi"
 	"soako/internal/spatial"
 )
 
@@ -43,6 +44,14 @@ type Route struct {
 // EncodePolyline returns Points in the encoded polyline format, at precision 5.
 func (route Route) EncodePolyline() string {
 	return spatial.EncodePolyline(route.Points, polyline.Codec{Dim: 2, Scale: 1e5})
+}
+
+// ToResponse returns the route as the API describes it.
+func (route Route) ToResponse() openapi.Route {
+	return openapi.Route{
+		DistanceMeters: route.DistanceMeters, DurationSeconds: route.DurationSeconds,
+		IsEstimate: route.IsEstimate, Polyline: route.EncodePolyline(),
+	}
 }
 
 func estimateRoute(from, to geo.Point) Route {

@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"soako/dev/fakegateway"
 	"soako/dev/fakemail"
 	"soako/dev/fakepush"
 	"soako/internal/app"
@@ -27,13 +28,14 @@ type Option func(*config.Config, *app.Dependencies)
 
 // Server is a running replica. Its jobs run only when a test calls RunDueJobs or AdvanceClock.
 type Server struct {
-	URL   string
-	App   *app.App
-	DB    *gorm.DB
-	Clock *clockwork.FakeClock
-	Log   *LogBuffer
-	Mail  *fakemail.Sender
-	Push  *fakepush.Sender
+	URL     string
+	App     *app.App
+	DB      *gorm.DB
+	Clock   *clockwork.FakeClock
+	Log     *LogBuffer
+	Mail    *fakemail.Sender
+	Push    *fakepush.Sender
+	Gateway *fakegateway.Gateway
 
 	t            testing.TB
 	settings     config.Config
@@ -45,11 +47,12 @@ func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	database := databasetest.Create(t)
 	settings, err := config.Parse(map[string]string{
-		"DATABASE_URL":        database.URL,
-		"SESSION_SECRET":      "a session secret that only tests use",
-		"PASSWORD_HASH_COST":  "4",
-		"REQUESTS_PER_SECOND": "100000",
-		"MEDIA_DIRECTORY":     t.TempDir() + "/media",
+		"DATABASE_URL":           database.URL,
+		"SESSION_SECRET":         "a session secret that only tests use",
+		"PAYMENT_WEBHOOK_SECRET": webhookSecret,
+		"PASSWORD_HASH_COST":     "4",
+		"REQUESTS_PER_SECOND":    "100000",
+		"MEDIA_DIRECTORY":        t.TempDir() + "/media",
 	})
 	require.NoError(t, err)
 	settings.Database = database
@@ -57,11 +60,13 @@ func StartServer(t testing.TB, options ...Option) *Server {
 	server := Server{t: t, settings: settings, Clock: clockwork.NewFakeClockAt(StartTime), Log: &LogBuffer{}}
 	server.Mail = &fakemail.Sender{Output: io.Discard}
 	server.Push = &fakepush.Sender{}
+	server.Gateway = fakegateway.New(server.Clock)
 	server.dependencies = app.Dependencies{
-		PushSender: server.Push,
-		MailSender: server.Mail,
-		Clock:      server.Clock,
-		Logger:     slog.New(slog.NewJSONHandler(server.Log, nil)),
+		PaymentGateway: server.Gateway,
+		PushSender:     server.Push,
+		MailSender:     server.Mail,
+		Clock:          server.Clock,
+		Logger:         slog.New(slog.NewJSONHandler(server.Log, nil)),
 	}
 	for _, option := range options {
 		option(&server.settings, &server.dependencies)
@@ -74,6 +79,7 @@ func (s *Server) StartReplica() *Server {
 	s.t.Helper()
 	application, err := app.New(s.t.Context(), s.settings, s.dependencies)
 	require.NoError(s.t, err)
+	s.Gateway.RegisterRoutes(application.Router)
 	httpServer := httptest.NewServer(application.Router)
 	s.t.Cleanup(func() {
 		httpServer.Close()
