@@ -1,0 +1,4 @@
+export * from './describeBooking';
+export * from './DriverRating';
+export * from './services';
+export * from './variants';
