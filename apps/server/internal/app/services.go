@@ -5,6 +5,7 @@ import (
 	"errors"
 	"time"
 
+	"soako/internal/accountdeletion"
 	"soako/internal/accounts"
 	"soako/internal/bookings"
 	"soako/internal/chat"
@@ -15,6 +16,7 @@ import (
 	"soako/internal/media"
 	"soako/internal/notifications"
 	"soako/internal/payments"
+	"soako/internal/photoaccess"
 	"soako/internal/places"
 	"soako/internal/pricing"
 	"soako/internal/problemreports"
@@ -22,6 +24,7 @@ import (
 	"soako/internal/realtime"
 	"soako/internal/reviews"
 	"soako/internal/routing"
+	"soako/internal/subscriptions"
 	"soako/internal/tracking"
 	"soako/internal/wallet"
 )
@@ -81,8 +84,15 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	}
 	s.Reviews = &reviews.Service{DB: db, Clock: clock}
 	s.ProblemReports = &problemreports.Service{DB: db, Clock: clock, Bookings: s.Bookings, Notifications: s.Notifications}
+	s.PhotoAccess = &photoaccess.Service{DB: db, Clock: clock, Media: s.Media}
+	s.Subscriptions = &subscriptions.Service{
+		DB: db, Clock: clock, Places: s.Places, Wallet: s.Wallet, Checkout: s.Checkout, Notifications: s.Notifications,
+	}
+	s.AccountDeletion = &accountdeletion.Service{DB: db, Logger: a.logger, Accounts: s.Accounts, Media: s.Media}
 
+	runDueSubscriptions := func(ctx context.Context) error { return s.Subscriptions.RunDueSubscriptions(ctx, clock.Now()) }
 	a.jobs = []job{
+		{"run_due_subscriptions", 5 * time.Second, runDueSubscriptions},
 		{"poll_open_payments", time.Second, s.Checkout.PollOpenPayments},
 		{"expire_payments", time.Second, s.Checkout.ExpirePayments},
 		{"poll_abandoned_payments", 5 * time.Second, s.Checkout.PollAbandonedPayments},
@@ -95,6 +105,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 		{"send_due_chat_alerts", time.Second, s.Chat.SendDueAlerts},
 		{"send_due_pushes", time.Second, s.Notifications.SendDuePushes},
 		{"close_revoked_sockets", 30 * time.Second, broker.CloseRevokedSockets},
+		{"discard_unattached_photos", time.Hour, s.PhotoAccess.DiscardUnattachedPhotos},
 		{"delete_discarded_photos", time.Minute, s.Media.DeleteDiscardedPhotos},
 		{"delete_expired_idempotency_keys", time.Hour, s.Checkout.DeleteExpiredIdempotencyKeys},
 		{"delete_expired_sessions", time.Hour, s.Accounts.DeleteExpiredSessions},

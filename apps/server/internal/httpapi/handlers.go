@@ -5,6 +5,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
+	"soako/internal/accountdeletion"
 	"soako/internal/accounts"
 	"soako/internal/bookings"
 	"soako/internal/chat"
@@ -14,41 +15,43 @@ import (
 	"soako/internal/geocoding"
 	"soako/internal/media"
 	"soako/internal/notifications"
-	"soako/internal/openapi"
 	"soako/internal/payments"
+	"soako/internal/photoaccess"
 	"soako/internal/places"
 	"soako/internal/pricing"
 	"soako/internal/problemreports"
 	"soako/internal/realtime"
 	"soako/internal/reviews"
 	"soako/internal/routing"
+	"soako/internal/subscriptions"
 	"soako/internal/tracking"
 	"soako/internal/wallet"
 )
 
 // Handlers implements the generated handler interface over the services.
 type Handlers struct {
-	openapi.StrictServerInterface
-
 	Config config.Config
 	DB     *gorm.DB
 	Clock  clockwork.Clock
 
-	Broker         *realtime.Broker
-	Notifications  *notifications.Service
-	Accounts       *accounts.Service
-	Wallet         *wallet.Service
-	Pricing        *pricing.Service
-	Payments       *payments.Service
-	Checkout       *checkout.Service
-	Media          *media.Service
-	Places         *places.Service
-	Geocoding      *geocoding.Service
-	Routing        *routing.Service
-	Drivers        *drivers.Service
-	Bookings       *bookings.Service
-	Chat           *chat.Service
-	Tracking       *tracking.Service
-	Reviews        *reviews.Service
-	ProblemReports *problemreports.Service
+	Broker          *realtime.Broker
+	Notifications   *notifications.Service
+	Accounts        *accounts.Service
+	AccountDeletion *accountdeletion.Service
+	PhotoAccess     *photoaccess.Service
+	Subscriptions   subscriptions.SubscriptionScheduler
+	Wallet          *wallet.Service
+	Pricing         *pricing.Service
+	Payments        *payments.Service
+	Checkout        *checkout.Service
+	Media           *media.Service
+	Places          *places.Service
+	Geocoding       *geocoding.Service
+	Routing         *routing.Service
+	Drivers         *drivers.Service
+	Bookings        *bookings.Service
+	Chat            *chat.Service
+	Tracking        *tracking.Service
+	Reviews         *reviews.Service
+	ProblemReports  *problemreports.Service
 }

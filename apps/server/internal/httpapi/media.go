@@ -5,8 +5,10 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"soako/internal/apperror"
+	"soako/internal/media"
 	"soako/internal/openapi"
 )
 
@@ -36,4 +38,21 @@ func (h *Handlers) storeUploadedPhoto(c *gin.Context) (string, error) {
 	}
 	defer file.Close()
 	return h.Media.StorePhoto(ctx, caller.UserID, file)
+}
+
+func (h *Handlers) downloadMedia(c *gin.Context) {
+	ctx, caller := unwrapContext(c)
+	photoID, err := uuid.Parse(c.Param("id"))
+	if err != nil {
+		abortWithError(c, apperror.NewInvalidField("id", "is not a UUID"))
+		return
+	}
+	content, err := h.PhotoAccess.ReadPhoto(ctx, caller.UserID, photoID, media.Size(c.DefaultQuery("size", string(media.SizeFull))))
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	c.Header("Cache-Control", "private, max-age=86400")
+	c.Writer.Header().Add("Vary", "Authorization")
+	c.Data(http.StatusOK, "image/jpeg", content)
 }

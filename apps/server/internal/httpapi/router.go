@@ -53,6 +53,7 @@ func NewRouter(handlers *Handlers, logger *slog.Logger) (*gin.Engine, error) {
 	authenticated := router.Group("", authenticateRequests(handlers.Accounts, operations), limitRequestRate(handlers.Config))
 	authenticated.GET("/ws", limitDuration(requestTimeout), sockets.openSocket)
 	authenticated.POST("/media", limitBodySize(maxUploadBytes), handlers.uploadMedia)
+	authenticated.GET("/media/:id", limitDuration(requestTimeout), handlers.downloadMedia)
 	authenticated.POST("/webhooks/payments",
 		limitBodySize(maxJSONBodyBytes), limitDuration(requestTimeout), handlers.receivePaymentWebhook)
 
