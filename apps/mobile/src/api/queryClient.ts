@@ -10,6 +10,8 @@ import { useSessionStore } from '../stores/session';
 import { isTransientError } from './ApiError';
 
 const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+// Card references are kept in the secure store instead.
+const UNPERSISTED_KEYS: unknown[] = ['lookup', 'cards'];
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -55,7 +57,7 @@ export function persistQueryCache(userId: string): Unsubscribe {
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, which is when the cache is needed.
       shouldDehydrateQuery: (query) =>
-        query.state.data !== undefined && query.queryKey[0] !== 'lookup',
+        query.state.data !== undefined && !UNPERSISTED_KEYS.includes(query.queryKey[0]),
     },
   });
 }

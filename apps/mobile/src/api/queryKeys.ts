@@ -25,5 +25,6 @@ export const queryKeys = {
   earnings: ['driver', 'earnings'],
   /** Quotes, searches and routes, which are never stored for offline use. */
   lookup: (path: string, params: unknown): unknown[] => ['lookup', path, params],
+  paymentRequest: ['paymentRequest'],
   photoUpload: ['photoUpload'],
 } as const;

@@ -1,6 +1,5 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Schemas } from '../api/types';
 
 export type TabRoutes = {
   Home: undefined;
@@ -41,11 +40,11 @@ export type StackRoutes = {
   // Customer
   HomeSetup: undefined;
   PlaceForm: { placeId?: string } | undefined;
-  ServiceForm: { service: Schemas['Service'] };
+  ServiceForm: undefined;
   LocationPicker: { target: 'pickup' | 'drop' };
   DriverSelect: undefined;
   Checkout: undefined;
-  TopUp: { amountGhs?: string; resumeSubscriptionId?: string } | undefined;
+  TopUp: { amountGhs?: string; resumeSubscriptionId?: string; withNewCard?: boolean } | undefined;
   PaymentProgress: { paymentId: string };
   PaymentDetail: { paymentId: string };
   Tracking: BookingParams;

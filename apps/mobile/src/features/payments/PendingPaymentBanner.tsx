@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { formatAmount } from '../../lib/money';
+import { Banner } from '../../ui';
+import { isPaymentPending, useTrackedPayment } from './queries';
+
+/** Leads back to a payment that the customer left before it ended. */
+export function PendingPaymentBanner(): ReactElement | null {
+  const navigation = useNavigation();
+  const payment = useTrackedPayment();
+  if (!payment || payment.status === 'succeeded') return null;
+
+  const isPending = isPaymentPending(payment);
+  const outcome = isPending ? 'is waiting for your approval' : 'didn’t go through';
+  return (
+    <Banner
+      tone={isPending ? 'warning' : 'error'}
+      icon={isPending ? 'hourglass' : undefined}
+      message={`Your ${formatAmount(payment.amountGhs)} payment ${outcome}.`}
+      action={{
+        label: 'View',
+        onPress: () => navigation.navigate('PaymentProgress', { paymentId: payment.id }),
+      }}
+    />
+  );
+}
