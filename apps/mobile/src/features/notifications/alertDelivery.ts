@@ -1,0 +1,83 @@
+import { AppState } from 'react-native';
+import { getAdapters, type PermissionState, type Unsubscribe } from '../../adapters';
+import { getJson, sendJson } from '../../api/client';
+import { queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
+import { socket } from '../../api/socket';
+import type { Schemas } from '../../api/types';
+import { registerSessionCleanup, useSessionStore } from '../../stores/session';
+import { showToast } from '../../ui';
+import { getTypeInfo } from './notificationTypes';
+
+/** The token that the server holds for this session. */
+let registeredToken: string | undefined;
+
+registerSessionCleanup(() => (registeredToken = undefined));
+
+function isPushEnabled(): boolean {
+  return queryClient.getQueryData<Schemas['Config']>(queryKeys.config)?.pushEnabled ?? false;
+}
+
+async function sendDeviceToken(): Promise<void> {
+  const { notifications } = getAdapters();
+  if (!isPushEnabled() || (await notifications.getPermission()) !== 'granted') return;
+  const deviceToken = await notifications.getDeviceToken();
+  if (!deviceToken || deviceToken.token === registeredToken) return;
+  const sessionToken = useSessionStore.getState().token;
+  await sendJson('put', '/me/device-token', deviceToken);
+  if (useSessionStore.getState().token === sessionToken) registeredToken = deviceToken.token;
+}
+
+/** Never rejects: the next connection tries again, and socket alerts cover the time between. */
+export async function registerDeviceToken(): Promise<void> {
+  await Promise.allSettled([sendDeviceToken()]);
+}
+
+export async function requestAlertPermission(): Promise<PermissionState> {
+  const permission = await getAdapters().notifications.requestPermission();
+  void registerDeviceToken();
+  return permission;
+}
+
+async function isAlertEnabled(type: Schemas['NotificationType']): Promise<boolean> {
+  const { setting } = getTypeInfo(type);
+  if (!setting) return true;
+  const settings = await queryClient
+    .fetchQuery({
+      queryKey: queryKeys.notificationSettings,
+      queryFn: () => getJson<Schemas['NotificationSettings']>('/me/notification-settings'),
+      retry: false,
+    })
+    .catch(() => undefined);
+  return settings?.[setting] ?? true;
+}
+
+/** Shows a notification from the socket, unless a push will show it. */
+async function presentNotification(notification: Schemas['Notification']): Promise<void> {
+  const { notifications } = getAdapters();
+  const { type, title, body, bookingId, paymentId } = notification;
+  const sessionToken = useSessionStore.getState().token;
+  const isPermitted = (await notifications.getPermission()) === 'granted';
+  if ((isPermitted && registeredToken) || !(await isAlertEnabled(type))) return;
+  if (useSessionStore.getState().token !== sessionToken) return;
+
+  if (isPermitted)
+    await notifications.showAlert({ title, body, data: { type, bookingId, paymentId } });
+  else showToast(`${title}: ${body}`, 'info');
+}
+
+/** Runs for one session. */
+export function startAlertDelivery(): Unsubscribe {
+  const unsubscribes = [
+    socket.subscribe('notification:new', (notification) => void presentNotification(notification)),
+    socket.subscribe('connected', () => void registerDeviceToken()),
+  ];
+  // The user may have allowed notifications in the phone's settings.
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void registerDeviceToken();
+  });
+  return () => {
+    unsubscribes.forEach((unsubscribe) => unsubscribe());
+    appStateSubscription.remove();
+  };
+}

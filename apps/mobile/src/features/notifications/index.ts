@@ -1,0 +1,2 @@
+export * from './NotificationBell';
+export * from './NotificationsOffBanner';
