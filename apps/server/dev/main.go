@@ -19,6 +19,7 @@ import (
 	"soako/dev/fakepush"
 	"soako/dev/maproads"
 	"soako/dev/seed"
+	"soako/dev/simulator"
 	"soako/internal/app"
 	"soako/internal/config"
 )
@@ -54,12 +55,13 @@ func runDevServer(ctx context.Context) (err error) {
 	}
 
 	clock := newOffsetClock()
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
 	mailSender := &fakemail.Sender{Output: os.Stdout}
 	gateway := fakegateway.New(clock)
 	pushSender := &fakepush.Sender{}
 	application, err := app.New(ctx, settings, app.Dependencies{
 		Clock:          clock,
-		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Logger:         logger,
 		MailSender:     mailSender,
 		PushSender:     pushSender,
 		PaymentGateway: gateway,
@@ -71,6 +73,13 @@ func runDevServer(ctx context.Context) (err error) {
 
 	if err := seed.InsertSampleData(ctx, application.Services); err != nil {
 		return err
+	}
+	if variables["DEV_SIMULATOR"] != "false" {
+		stopSimulator, err := simulator.Start(ctx, application.Services, logger)
+		if err != nil {
+			return err
+		}
+		defer stopSimulator()
 	}
 	application.Router.GET("/dev/map/roads", maproads.NewHandler(application.Services.DB))
 	testRoutes := application.Router.Group("/dev", requireLoopback)

@@ -9,7 +9,7 @@ import (
 
 var replies = map[openapi.BookingStatus]string{
 	openapi.BookingStatusPending:    "Hello, I am looking at your booking now.",
-	openapi.BookingStatusAssigned:   "Okay, noted. I will tell you when I set off.",
+	openapi.BookingStatusAssigned:   "Okay, noted. I will be there.",
 	openapi.BookingStatusEnRoute:    "Okay, noted. I am on the way, please.",
 	openapi.BookingStatusArrived:    "I am at the gate, please.",
 	openapi.BookingStatusInProgress: "No problem. I will finish soon.",

@@ -7,6 +7,7 @@ import (
 	_ "embed"
 	"errors"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,7 +20,10 @@ import (
 // StepInterval is how often each driver acts.
 const StepInterval = 2 * time.Second
 
-const idlePositionInterval = time.Minute
+const (
+	idlePositionInterval = time.Minute
+	emailPattern         = "%@simulator.example"
+)
 
 //go:embed fleet.sql
 var fleetSQL string
@@ -40,16 +44,28 @@ type driver struct {
 
 // New creates the simulated drivers unless they exist.
 func New(ctx context.Context, services *httpapi.Handlers) (*Simulator, error) {
-	simulator := &Simulator{services: services}
-	fleet, err := simulator.listDrivers(ctx)
-	if err == nil && len(fleet) == 0 {
-		err = services.DB.WithContext(ctx).Exec(fleetSQL).Error
+	db := services.DB.WithContext(ctx)
+	var userCount int64
+	err := db.Table("users").Where("email LIKE ?", emailPattern).Count(&userCount).Error
+	if err == nil && userCount == 0 {
+		err = db.Exec(fleetSQL).Error
 	}
-	return simulator, err
+	return &Simulator{services: services}, err
 }
 
-// Run calls RunStep at StepInterval until ctx is cancelled.
-func (s *Simulator) Run(ctx context.Context, logger *slog.Logger) {
+// Start runs a new Simulator in the background. stop waits for its last step.
+func Start(ctx context.Context, services *httpapi.Handlers, logger *slog.Logger) (stop func(), err error) {
+	simulator, err := New(ctx, services)
+	if err != nil {
+		return nil, err
+	}
+	ctx, cancel := context.WithCancel(ctx)
+	var group sync.WaitGroup
+	group.Go(func() { simulator.repeatSteps(ctx, logger) })
+	return func() { cancel(); group.Wait() }, nil
+}
+
+func (s *Simulator) repeatSteps(ctx context.Context, logger *slog.Logger) {
 	ticker := time.NewTicker(StepInterval)
 	defer ticker.Stop()
 	for {
@@ -77,8 +93,7 @@ func (s *Simulator) listDrivers(ctx context.Context) (fleet []driver, err error)
 	err = s.services.DB.WithContext(ctx).Raw(`
 		SELECT id, users.lat, users.lng, location_at,
 			EXISTS (SELECT FROM bookings WHERE driver_id = user_id AND is_open) AS has_open_job
-		FROM drivers JOIN users ON id = user_id WHERE verified AND email LIKE ?`, "%@simulator.example").
-		Find(&fleet).Error
+		FROM drivers JOIN users ON id = user_id WHERE verified AND email LIKE ?`, emailPattern).Find(&fleet).Error
 	return fleet, err
 }
 

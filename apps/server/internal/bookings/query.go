@@ -12,8 +12,7 @@ import (
 
 // participantBookings has one row for each participant of a booking. Unlike an OR of the two columns, it lets
 // PostgreSQL merge two index scans and stop at the end of the page.
-const participantBookings = `(
-	SELECT customer_id AS viewer_id, * FROM bookings UNION ALL SELECT driver_id, * FROM bookings) AS bookings`
+const participantBookings = "SELECT customer_id AS viewer_id, * FROM bookings UNION ALL SELECT driver_id, * FROM bookings"
 
 const viewColumns = `bookings.*,
 	customers.name AS customer_name, customers.phone AS customer_phone,
@@ -36,7 +35,8 @@ const viewJoins = `
 	LEFT JOIN reviews ON reviews.booking_id = bookings.id`
 
 func selectViews(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	return db.Table(participantBookings).Select(viewColumns).Joins(viewJoins).Where("viewer_id = ?", viewerID)
+	return db.Table("(?) AS bookings", gorm.Expr(participantBookings)).
+		Select(viewColumns).Joins(viewJoins).Where("viewer_id = ?", viewerID)
 }
 
 // GetBooking returns a booking as its customer or current driver sees it, and not_found to anyone else.
