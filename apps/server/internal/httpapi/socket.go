@@ -103,7 +103,10 @@ func (e *socketEndpoint) validateFrame(frame *clientFrame) error {
 		return apperror.NewInvalidField("requestId", fmt.Sprintf("must have 1 to %d bytes", maxRequestIDBytes))
 	}
 	var data any
-	if json.Unmarshal(frame.Data, &data) != nil || data == nil {
+	if frame.Data != nil && json.Unmarshal(frame.Data, &data) != nil {
+		return apperror.NewInvalidField("data", "holds a number that is out of range")
+	}
+	if data == nil {
 		data = map[string]any{}
 	}
 	if err := schema.Value.VisitJSON(data); err != nil {

@@ -3,7 +3,6 @@ package tracking
 import (
 	"context"
 
-	"soako/internal/accounts"
 	"soako/internal/database"
 	"soako/internal/geo"
 	"soako/internal/notifications"
@@ -26,13 +25,9 @@ func (s *Service) sendNearbyAlert(ctx context.Context, job liveJob, position ope
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
 		}
-		driver, err := accounts.FindUser(tx.DB, job.DriverID)
-		if err != nil {
-			return err
-		}
 		return s.Notifications.Notify(tx, notifications.Draft{
 			UserID: job.CustomerID, Type: openapi.NotificationTypeDriverNearby, BookingID: &job.ID,
-			Title: "Your driver is nearby", Body: driver.Name + " is almost there.",
+			Title: "Nearby", Body: "Your driver is almost there.",
 		})
 	})
 }
