@@ -7,6 +7,7 @@ import (
 	"mime/multipart"
 
 	"github.com/stretchr/testify/require"
+	"gocloud.dev/blob"
 
 	"soako/internal/openapi"
 )
@@ -31,4 +32,16 @@ func (c *Client) UploadPhoto() string {
 	var content bytes.Buffer
 	require.NoError(c.server.t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, 40, 30)), nil))
 	return Decode[openapi.Media](c.UploadFile(content.Bytes())).URL
+}
+
+// ListMediaFiles returns the keys in the media store. A photo has two.
+func (s *Server) ListMediaFiles() []string {
+	s.t.Helper()
+	objects, _, err := s.App.Services.Media.Bucket.ListPage(s.t.Context(), blob.FirstPageToken, 1000, nil)
+	require.NoError(s.t, err)
+	keys := make([]string, len(objects))
+	for index, object := range objects {
+		keys[index] = object.Key
+	}
+	return keys
 }
