@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useBookingsQuery } from '../../api/queries';
+import { openTab } from '../../navigation/routes';
+import { useIsOnline } from '../../stores/connection';
+import { colors, radii } from '../../theme';
+import {
+  Button,
+  Column,
+  ErrorBanner,
+  HeroCard,
+  Icon,
+  Row,
+  Skeleton,
+  Text,
+  Vehicle,
+} from '../../ui';
+import { startBooking } from '../booking/startBooking';
+import { ActiveBookingHero } from './ActiveBookingHero';
+import { findFeaturedBooking } from './featuredBooking';
+
+function InvitationHero(): ReactElement {
+  return (
+    <HeroCard disabled={!useIsOnline()} onPress={() => startBooking('rubbish')}>
+      <Row gap="sm">
+        <Column fill gap="xs">
+          <Text variant="title" maxFontSizeMultiplier={1.4}>
+            Bins full?
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            A verified driver collects from your gate.
+          </Text>
+          <Row gap="xs">
+            <Text variant="bodyStrong" color="accentText">
+              Book a pickup
+            </Text>
+            <Icon name="arrow-forward" size={16} color={colors.accentText} />
+          </Row>
+        </Column>
+        <Vehicle kind="rubbish" width={124} />
+      </Row>
+    </HeroCard>
+  );
+}
+
+export function HomeHero(): ReactElement {
+  const { data: bookings, error, isLoading, refetch } = useBookingsQuery('current');
+  if (isLoading)
+    return (
+      <View accessible role="progressbar" aria-label="Loading">
+        <Skeleton height={128} radius={radii.card} />
+      </View>
+    );
+  if (!bookings && error) return <ErrorBanner error={error} onRetry={() => void refetch()} />;
+
+  const featuredBooking = bookings && findFeaturedBooking(bookings);
+  if (!featuredBooking) return <InvitationHero />;
+  return (
+    <Column gap="none">
+      <ActiveBookingHero booking={featuredBooking} />
+      {bookings.length > 1 && (
+        <Button
+          variant="link"
+          label="See all current bookings"
+          onPress={() => openTab('Bookings')}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { usePlacesQuery, useWalletQuery } from '../../api/queries';
+import { queryClient } from '../../api/queryClient';
+import { formatAmount } from '../../lib/money';
+import { getFirstName } from '../../lib/names';
+import { openTab } from '../../navigation/routes';
+import { useUser } from '../../stores/session';
+import { Chip, Header, OfflineBanner, Screen, Text } from '../../ui';
+import { PendingPaymentBanner } from '../payments/PendingPaymentBanner';
+import { HomeHero } from './HomeHero';
+import { ServiceGrid } from './ServiceGrid';
+import { BookAgainShortcut, SubscriptionShortcut } from './Shortcuts';
+
+function WalletChip(): ReactElement {
+  const { data: wallet } = useWalletQuery();
+  const balance = wallet && formatAmount(wallet.balanceGhs);
+  return (
+    <Chip
+      icon="wallet"
+      label={balance ?? 'Wallet'}
+      aria-label={balance && `Wallet balance ${balance}`}
+      onPress={() => openTab('Wallet')}
+    />
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { name } = useUser();
+  const defaultPlace = usePlacesQuery().data?.find((place) => place.isDefault);
+  return (
+    <Screen
+      header={
+        <Header
+          navigationButton="menu"
+          title={`Hello, ${getFirstName(name)}`}
+          subtitle={defaultPlace?.addressText}
+          trailing={<WalletChip />}
+        />
+      }
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <OfflineBanner message="You’re offline. Booking is paused until you’re back online." />
+      <PendingPaymentBanner />
+      <HomeHero />
+      <BookAgainShortcut />
+      <Text role="heading" variant="cardTitle">
+        What do you need?
+      </Text>
+      <ServiceGrid />
+      <SubscriptionShortcut />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useBookingsQuery, useSubscriptionsQuery } from '../../api/queries';
+import type { Schemas } from '../../api/types';
+import { formatDateTime } from '../../lib/dates';
+import { openDrawerScreen } from '../../navigation/routes';
+import { useIsOnline } from '../../stores/connection';
+import { colors } from '../../theme';
+import { ListGroup, ListRow } from '../../ui';
+import { bookAgain } from '../booking/startBooking';
+import { describeBooking } from '../services';
+
+function describeNextPickup(subscription: Schemas['Subscription']): string {
+  const nextPickup = subscription.upcomingPickup?.scheduledFor ?? subscription.nextDates[0];
+  if (nextPickup) return `Next: ${formatDateTime(nextPickup)}`;
+  return subscription.pauseReason === 'balance_insufficient'
+    ? 'Paused: top up to resume'
+    : 'Paused';
+}
+
+export function SubscriptionShortcut(): ReactElement | null {
+  const navigation = useNavigation();
+  const { data: subscriptions } = useSubscriptionsQuery();
+  if (!subscriptions) return null;
+  const subscription =
+    subscriptions.find(({ status }) => status === 'active') ??
+    subscriptions.find(({ status }) => status === 'paused');
+
+  return (
+    <ListGroup>
+      {subscription ? (
+        <ListRow
+          icon="repeat"
+          iconColor={subscription.status === 'active' ? colors.success : colors.warning}
+          title={subscription.frequency === 'weekly' ? 'Weekly pickup' : 'Fortnightly pickup'}
+          subtitle={describeNextPickup(subscription)}
+          onPress={() => openDrawerScreen('Subscriptions')}
+        />
+      ) : (
+        <ListRow
+          icon="repeat"
+          iconColor={colors.success}
+          title="Set up a regular pickup"
+          subtitle="Every week or two, paid from your wallet"
+          onPress={() => navigation.navigate('SubscriptionForm')}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+export function BookAgainShortcut(): ReactElement | null {
+  const isOnline = useIsOnline();
+  const booking = useBookingsQuery('past').data?.find(({ status }) => status === 'completed');
+  if (!booking) return null;
+  const { label, addressText } = booking.location;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="refresh"
+        title="Book again"
+        subtitle={`${describeBooking(booking)} · ${label ?? addressText}`}
+        disabled={!isOnline}
+        onPress={() => bookAgain(booking)}
+      />
+    </ListGroup>
+  );
+}
