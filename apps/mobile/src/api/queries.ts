@@ -1,8 +1,14 @@
 // Queries that several features read. A feature keeps its own queries in its directory.
-import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { setServerTime } from '../lib/dates';
 import { getJson } from './client';
 import { getItems, usePaginatedQuery } from './pagination';
+import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 
@@ -53,8 +59,28 @@ export function useBookingsQuery(
   return usePaginatedQuery(queryKeys.bookingList(scope), '/bookings', { scope });
 }
 
+function findListedBooking(
+  bookingId: string,
+): { booking: Schemas['Booking']; updatedAt: number } | undefined {
+  for (const scope of ['past', 'current'] as const) {
+    const list = queryClient.getQueryState<InfiniteData<Schemas['BookingPage']>>(
+      queryKeys.bookingList(scope),
+    );
+    const booking = list?.data?.pages
+      .flatMap((page) => page.items)
+      .find(({ id }) => id === bookingId);
+    if (list && booking) return { booking, updatedAt: list.dataUpdatedAt };
+  }
+  return undefined;
+}
+
+/** Starts from the booking's copy in a cached list, so that a row also opens offline. */
 export function useBookingQuery(bookingId: string): UseQueryResult<Schemas['Booking']> {
   return useQuery({
+    initialData: () => findListedBooking(bookingId)?.booking,
+    initialDataUpdatedAt: () => findListedBooking(bookingId)?.updatedAt,
+    // The list may already be invalidated, which its age does not show.
+    staleTime: 0,
     queryKey: queryKeys.booking(bookingId),
     queryFn: () => getJson<Schemas['Booking']>(`/bookings/${bookingId}`),
   });

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BookingsScreen } from '../features/bookings/BookingsScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
 import { useUser } from '../stores/session';
 import { colors, textStyles } from '../theme';
 import { Icon } from '../ui';
@@ -41,8 +43,8 @@ export function MainTabs(): ReactElement {
     >
       {isCustomer ? (
         <>
-          <Tab.Screen name="Home" component={UnbuiltScreen} />
-          <Tab.Screen name="Bookings" component={UnbuiltScreen} />
+          <Tab.Screen name="Home" component={HomeScreen} />
+          <Tab.Screen name="Bookings" component={BookingsScreen} />
           <Tab.Screen name="Wallet" component={UnbuiltScreen} />
         </>
       ) : (

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 import { useConfigQuery } from '../api/queries';
+import { BookingDetailScreen } from '../features/bookingdetail/BookingDetailScreen';
+import { ReportProblemScreen } from '../features/problemreports/ReportProblemScreen';
+import { RateScreen } from '../features/reviews/RateScreen';
+import { TrackingScreen } from '../features/tracking/TrackingScreen';
 import { useSessionStore, useUser } from '../stores/session';
 import { MainDrawer } from './MainDrawer';
 import { Stack, useStackOptions } from './stack';
@@ -35,10 +39,10 @@ export function SignedInStack(): ReactElement {
           <Stack.Screen name="TopUp" component={UnbuiltScreen} />
           <Stack.Screen name="PaymentProgress" component={UnbuiltScreen} />
           <Stack.Screen name="PaymentDetail" component={UnbuiltScreen} />
-          <Stack.Screen name="Tracking" component={UnbuiltScreen} />
-          <Stack.Screen name="Rate" component={UnbuiltScreen} />
-          <Stack.Screen name="BookingDetail" component={UnbuiltScreen} />
-          <Stack.Screen name="ReportProblem" component={UnbuiltScreen} />
+          <Stack.Screen name="Tracking" component={TrackingScreen} />
+          <Stack.Screen name="Rate" component={RateScreen} />
+          <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+          <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
           <Stack.Screen name="SubscriptionForm" component={UnbuiltScreen} />
         </>
       ) : (
