@@ -15,8 +15,6 @@ import (
 	"soako/internal/pricing"
 )
 
-const maxUnpaidBookingCount = 3
-
 // CreateCheckout pays for a booking. With mobile money or a card, the booking exists only once the payment succeeds.
 func (s *Service) CreateCheckout(
 	ctx context.Context, customerID uuid.UUID, idempotencyKey string, request openapi.CheckoutRequest,
@@ -84,12 +82,7 @@ func (s *Service) validateCheckout(
 			request.ExpectedTotalGhs, draft.TotalGhs).WithDetails(openapi.ErrorDetails{TotalGhs: &draft.TotalGhs})
 	}
 	draft.ChosenDriverID = &request.DriverID
-	isAvailable, err := s.Drivers.IsDriverAvailable(tx.DB, request.DriverID, buildDriverSearch(draft))
-	if err == nil && !isAvailable {
-		err = apperror.New(openapi.ErrorCodeDriverUnavailable, "driverId %s is not available", request.DriverID).
-			WithField("driverId")
-	}
-	return draft, err
+	return draft, nil
 }
 
 // startBookingPayment inserts the payment for draft and, unless it has to wait for the gateway, the booking.
@@ -122,25 +115,27 @@ func (s *Service) startBookingPayment(
 
 func (s *Service) attachDraft(tx *database.Tx, payment *payments.Payment, draft bookings.Draft) error {
 	if payment.UsesGateway() {
+		if err := s.requireChosenDriver(tx, draft); err != nil {
+			return err
+		}
 		encodedDraft, err := json.Marshal(draft)
 		payment.BookingDraft = new(string(encodedDraft))
 		return err
 	}
-	bookingID, err := s.Bookings.CreateBooking(tx, draft)
+	createBooking := s.Bookings.CreateBookingForChosenDriver
+	if draft.ChosenDriverID == nil {
+		createBooking = s.Bookings.CreateBooking
+	}
+	bookingID, err := createBooking(tx, draft)
 	payment.BookingID = &bookingID
 	return err
 }
 
-func requireCashAllowed(tx *database.Tx, customer accounts.User) error {
-	if customer.Phone == nil {
-		return apperror.New(openapi.ErrorCodePhoneRequired, "payment method cash needs a phone number on the account")
-	}
-	var unpaidCount int64
-	err := tx.Model(&payments.Payment{}).
-		Where("user_id = ? AND method = 'cash' AND status = 'pending'", customer.ID).Count(&unpaidCount).Error
-	if err == nil && unpaidCount >= maxUnpaidBookingCount {
-		err = apperror.New(openapi.ErrorCodeUnpaidLimitReached,
-			"the customer has %d open unpaid bookings; the limit is %d", unpaidCount, maxUnpaidBookingCount)
+func (s *Service) requireChosenDriver(tx *database.Tx, draft bookings.Draft) error {
+	isAvailable, err := s.Drivers.IsDriverAvailable(tx.DB, *draft.ChosenDriverID, buildDriverSearch(draft))
+	if err == nil && !isAvailable {
+		return apperror.New(openapi.ErrorCodeDriverUnavailable, "driverId %s is not available", draft.ChosenDriverID).
+			WithField("driverId")
 	}
 	return err
 }

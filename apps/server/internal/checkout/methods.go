@@ -19,6 +19,8 @@ import (
 const (
 	mobileMoneyTimeout = 5 * time.Minute
 	cardTimeout        = 15 * time.Minute
+
+	maxUnpaidBookingCount = 3
 )
 
 var scriptSchemes = []string{"javascript", "data", "vbscript"}
@@ -48,6 +50,20 @@ func (s *Service) preparePayment(
 		err = s.prepareCharge(tx, &payment, user, choice)
 	}
 	return payment, err
+}
+
+func requireCashAllowed(tx *database.Tx, customer accounts.User) error {
+	if customer.Phone == nil {
+		return apperror.New(openapi.ErrorCodePhoneRequired, "payment method cash needs a phone number on the account")
+	}
+	var unpaidCount int64
+	err := tx.Model(&payments.Payment{}).
+		Where("user_id = ? AND method = 'cash' AND status = 'pending'", customer.ID).Count(&unpaidCount).Error
+	if err == nil && unpaidCount >= maxUnpaidBookingCount {
+		err = apperror.New(openapi.ErrorCodeUnpaidLimitReached,
+			"the customer has %d open unpaid bookings; the limit is %d", unpaidCount, maxUnpaidBookingCount)
+	}
+	return err
 }
 
 func (s *Service) prepareCharge(tx *database.Tx, payment *newPayment, user accounts.User, choice openapi.PaymentChoice) error {

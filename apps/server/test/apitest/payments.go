@@ -101,3 +101,15 @@ func (s *Server) SubmitCardPage(payment openapi.Payment, decision, brand string)
 	require.Less(s.t, response.StatusCode, http.StatusBadRequest)
 	return response.Header.Get("Location")
 }
+
+// CancelPayment stops waiting for a payment.
+func (c *Client) CancelPayment(paymentID uuid.UUID) *Response {
+	c.server.t.Helper()
+	return c.Post("/payments/"+paymentID.String()+"/cancel", nil)
+}
+
+// SubmitOTP sends the code for a payment.
+func (c *Client) SubmitOTP(paymentID uuid.UUID, otp string) *Response {
+	c.server.t.Helper()
+	return c.Post("/payments/"+paymentID.String()+"/otp", Object{"otp": otp})
+}
