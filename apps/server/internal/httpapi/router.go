@@ -59,7 +59,9 @@ func NewRouter(handlers *Handlers, logger *slog.Logger) (*gin.Engine, error) {
 
 	validated := authenticated.Group("",
 		limitBodySize(maxJSONBodyBytes), limitDuration(requestTimeout), validateRequests(operations),
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)))
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)),
+		// While a panic unwinds, gzip commits an empty 200, so the handlers need a recovery inside it.
+		recoverPanics)
 	generated := openapi.NewStrictHandlerWithOptions(handlers, nil, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  abortWithUnreadableRequest,
 		HandlerErrorFunc:         abortWithError,
