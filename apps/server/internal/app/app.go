@@ -38,7 +38,7 @@ type App struct {
 	settings config.Config
 	logger   *slog.Logger
 	db       *gorm.DB
-	jobs     []job
+	metrics  metrics
 	closers  []func() error
 }
 
@@ -54,7 +54,10 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err := app.buildServices(ctx, dependencies); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
-	if app.Router, err = httpapi.NewRouter(app.Services, app.logger); err != nil {
+	if app.metrics, err = app.buildMetrics(); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	if app.Router, err = httpapi.NewRouter(app.Services, app.logger, app.metrics.requestDuration); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	return app, nil

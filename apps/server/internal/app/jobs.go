@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"strconv"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -22,7 +23,7 @@ type job struct {
 // RunDueJobs runs every job once, in order.
 func (a *App) RunDueJobs(ctx context.Context) error {
 	var errs []error
-	for _, job := range a.jobs {
+	for _, job := range a.listJobs() {
 		if err := job.run(ctx); err != nil {
 			errs = append(errs, fmt.Errorf("job %s: %w", job.name, err))
 		}
@@ -35,7 +36,7 @@ func (a *App) runScheduler(ctx context.Context) {
 	cronLogger := cron.PrintfLogger(slog.NewLogLogger(a.logger.Handler(), slog.LevelError))
 	// In the other order, one panic would stop a job for good.
 	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger)))
-	for _, job := range a.jobs {
+	for _, job := range a.listJobs() {
 		scheduler.Schedule(cron.Every(job.interval), cron.FuncJob(func() { a.runJob(ctx, job) }))
 	}
 	scheduler.Start()
@@ -46,7 +47,10 @@ func (a *App) runScheduler(ctx context.Context) {
 func (a *App) runJob(ctx context.Context, job job) {
 	jobContext, cancel := context.WithTimeout(ctx, jobTimeout)
 	defer cancel()
-	if err := job.run(jobContext); err != nil && ctx.Err() == nil {
+	startTime := time.Now()
+	err := job.run(jobContext)
+	a.metrics.jobDuration.WithLabelValues(job.name, strconv.FormatBool(err != nil)).Observe(time.Since(startTime).Seconds())
+	if err != nil && ctx.Err() == nil {
 		a.logger.Error("job failed", "job", job.name, "error", err)
 	}
 }

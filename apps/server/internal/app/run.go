@@ -26,6 +26,9 @@ func (a *App) Run(ctx context.Context) error {
 	group.Go(func() error {
 		return a.serveHTTP(ctx, "PORT", net.JoinHostPort(a.settings.Host, strconv.Itoa(a.settings.Port)), a.Router)
 	})
+	if address := a.settings.MetricsAddress; address != "" {
+		group.Go(func() error { return a.serveHTTP(ctx, "METRICS_ADDRESS", address, a.NewPrivateHandler()) })
+	}
 	group.Go(func() error {
 		a.runScheduler(ctx)
 		return nil

@@ -55,6 +55,7 @@ type Config struct {
 	PaymentGateway    PaymentGateway
 	Host              string     `env:"HOST"`
 	Port              int        `env:"PORT" envDefault:"8080"`
+	MetricsAddress    string     `env:"METRICS_ADDRESS"`
 	SessionSecret     string     `env:"SESSION_SECRET,notEmpty"`
 	PasswordHashCost  int        `env:"PASSWORD_HASH_COST" envDefault:"11"`
 	TrustedProxies    []string   `env:"TRUSTED_PROXIES"`

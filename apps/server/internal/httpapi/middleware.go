@@ -6,10 +6,12 @@ import (
 	"log/slog"
 	"net/http"
 	"runtime/debug"
+	"strconv"
 	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"soako/internal/config"
 	"soako/internal/ratelimit"
@@ -36,6 +38,17 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 			attributes = append(attributes, slog.String("error", err.Error()))
 		}
 		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
+	}
+}
+
+// measureRequests skips requests that match no route, whose made-up methods would each add a time series.
+func measureRequests(duration *prometheus.HistogramVec) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		startTime := time.Now()
+		c.Next()
+		if route := c.FullPath(); route != "" {
+			duration.WithLabelValues(c.Request.Method, route, strconv.Itoa(c.Writer.Status())).Observe(time.Since(startTime).Seconds())
+		}
 	}
 }
 

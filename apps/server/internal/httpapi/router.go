@@ -9,6 +9,7 @@ import (
 	"github.com/gin-contrib/cors"
 	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"soako/internal/apperror"
 	"soako/internal/openapi"
@@ -21,7 +22,7 @@ const (
 )
 
 // NewRouter returns the HTTP interface of the server.
-func NewRouter(handlers *Handlers, logger *slog.Logger) (*gin.Engine, error) {
+func NewRouter(handlers *Handlers, logger *slog.Logger, requestDuration *prometheus.HistogramVec) (*gin.Engine, error) {
 	operations, err := loadOperations()
 	if err != nil {
 		return nil, err
@@ -36,7 +37,7 @@ func NewRouter(handlers *Handlers, logger *slog.Logger) (*gin.Engine, error) {
 	if err := router.SetTrustedProxies(handlers.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequests(logger), recoverPanics, setSecurityHeaders)
+	router.Use(logRequests(logger), measureRequests(requestDuration), recoverPanics, setSecurityHeaders)
 	if origins := handlers.Config.CORSOrigins; len(origins) > 0 {
 		router.Use(cors.New(cors.Config{
 			AllowOrigins: origins,
