@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 
+	"soako/internal/apperror"
 	"soako/internal/bookings"
 	"soako/internal/openapi"
 	"soako/internal/realtime"
@@ -16,8 +17,8 @@ func (h *Handlers) handleEvent(ctx context.Context, socket *realtime.Socket, fra
 	}
 	// The data of join and leave is a MessageRequest without content.
 	var request openapi.MessageRequest
-	if err := json.Unmarshal(frame.Data, &request); err != nil {
-		return nil, err
+	if json.Unmarshal(frame.Data, &request) != nil {
+		return nil, apperror.NewInvalidField("data", "holds a value that does not fit its declared type")
 	}
 	switch frame.Event {
 	case "message":
