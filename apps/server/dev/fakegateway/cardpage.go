@@ -41,7 +41,7 @@ func buildCardPageURL(ctx context.Context, reference uuid.UUID) string {
 }
 
 func (g *Gateway) serveCardPage(c *gin.Context) {
-	reference, _ := uuid.Parse(c.Param("reference")) // A malformed reference is the nil UUID, which has no charge.
+	reference := parseReference(c.Param("reference"))
 	decision, brand := c.PostForm("decision"), c.PostForm("brand")
 
 	g.mutex.Lock()
