@@ -1,9 +1,13 @@
 package httpapi
 
 import (
+	"bytes"
+	"encoding/json"
 	"errors"
+	"io"
 	"net/http"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -17,6 +21,21 @@ func init() {
 	// kin-openapi leaves this format unchecked until it is registered.
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewRegexpFormatValidator(
 		`^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$`))
+	openapi3filter.RegisterBodyDecoder("application/json", decodeStrictJSON)
+}
+
+// decodeStrictJSON refuses what the default decoder lets through: trailing text, and invalid UTF-8, which it replaces.
+func decodeStrictJSON(
+	body io.Reader, header http.Header, schema *openapi3.SchemaRef, getEncoding openapi3filter.EncodingFn,
+) (any, error) {
+	content, err := io.ReadAll(body)
+	if err != nil {
+		return nil, err
+	}
+	if !utf8.Valid(content) || !json.Valid(content) {
+		return nil, errors.New("the body is not one JSON value in UTF-8")
+	}
+	return openapi3filter.JSONBodyDecoder(bytes.NewReader(content), header, schema, getEncoding)
 }
 
 // validateRequests enforces the constraints of the OpenAPI document, which the generated code does not.

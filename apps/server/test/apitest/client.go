@@ -3,9 +3,11 @@ package apitest
 import (
 	"bytes"
 	"encoding/json"
+	"fmt"
 	"io"
 	"maps"
 	"net/http"
+	"net/url"
 
 	"github.com/stretchr/testify/require"
 
@@ -80,4 +82,13 @@ func (c *Client) Send(method, path string, body any) *Response {
 	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, server: c.server}
 	response.requireMatchesDocument(request)
 	return response
+}
+
+// EncodeQuery returns parameters as a query string with its "?". A nil value is left out.
+func EncodeQuery(parameters Object) string {
+	values := url.Values{}
+	for name, value := range Merge(parameters) {
+		values.Set(name, fmt.Sprint(value))
+	}
+	return "?" + values.Encode()
 }
