@@ -10,11 +10,7 @@ import (
 	"soako/internal/openapi"
 )
 
-// participantBookings has one row for each participant of a booking. Unlike an OR of the two columns, it lets
-// PostgreSQL merge two index scans and stop at the end of the page.
-const participantBookings = "SELECT customer_id AS viewer_id, * FROM bookings UNION ALL SELECT driver_id, * FROM bookings"
-
-const viewColumns = `bookings.*,
+const viewColumns = `bookings.*, viewer_id,
 	customers.name AS customer_name, customers.phone AS customer_phone,
 	driver_users.name AS driver_name, driver_users.phone AS driver_phone,
 	drivers.vehicle AS driver_vehicle, drivers.number_plate AS driver_number_plate,
@@ -28,15 +24,15 @@ const viewColumns = `bookings.*,
 	) AS unread_message_count`
 
 const viewJoins = `
+	CROSS JOIN (SELECT ?::uuid AS viewer_id) AS viewer
 	JOIN users AS customers ON customers.id = bookings.customer_id
 	LEFT JOIN users AS driver_users ON driver_users.id = bookings.driver_id
 	LEFT JOIN drivers ON drivers.user_id = bookings.driver_id
 	LEFT JOIN payments ON payments.booking_id = bookings.id
 	LEFT JOIN reviews ON reviews.booking_id = bookings.id`
 
-func selectViews(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	return db.Table("(?) AS bookings", gorm.Expr(participantBookings)).
-		Select(viewColumns).Joins(viewJoins).Where("viewer_id = ?", viewerID)
+func selectViews(source *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return source.Select(viewColumns).Joins(viewJoins, viewerID)
 }
 
 // GetBooking returns a booking as its customer or current driver sees it, and not_found to anyone else.
@@ -46,7 +42,9 @@ func (s *Service) GetBooking(ctx context.Context, userID, id uuid.UUID) (openapi
 
 func (s *Service) findResponse(db *gorm.DB, userID, id uuid.UUID) (openapi.Booking, error) {
 	var row view
-	if err := selectViews(db, userID).Where("bookings.id = ?", id).Take(&row).Error; err != nil {
+	err := selectViews(db.Table("bookings"), userID).
+		Where("bookings.id = ? AND viewer_id IN (bookings.customer_id, bookings.driver_id)", id).Take(&row).Error
+	if err != nil {
 		return openapi.Booking{}, database.MapNotFound(err, "booking", id)
 	}
 	return row.toResponse(s.Clock.Now()), nil
@@ -56,16 +54,35 @@ func (s *Service) findResponse(db *gorm.DB, userID, id uuid.UUID) (openapi.Booki
 func (s *Service) ListBookings(
 	ctx context.Context, userID uuid.UUID, params openapi.ListBookingsParams,
 ) (openapi.BookingPage, error) {
-	scopeCondition := "is_open"
-	if params.Scope == openapi.ListBookingsParamsScopePast {
-		scopeCondition = "NOT is_open AND (viewer_id = bookings.customer_id OR assigned_at IS NOT NULL)"
+	pageRequest := database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}
+	source, err := selectNewestOfBothRoles(s.DB.WithContext(ctx), userID, params.Scope, pageRequest)
+	if err != nil {
+		return openapi.BookingPage{}, err
 	}
-	rows, nextCursor, err := database.FindPage(selectViews(s.DB.WithContext(ctx), userID).Where(scopeCondition),
-		database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}, func(row view) int64 { return row.Sequence })
+	rows, nextCursor, err := database.FindPage(selectViews(source, userID), pageRequest,
+		func(row view) int64 { return row.Sequence })
 
 	page := openapi.BookingPage{Items: make([]openapi.Booking, len(rows)), NextCursor: nextCursor}
 	for index, row := range rows {
 		page.Items[index] = row.toResponse(s.Clock.Now())
 	}
 	return page, err
+}
+
+// selectNewestOfBothRoles reads one page from each role's index. With an OR of the two columns, PostgreSQL would
+// read and sort all of the user's bookings.
+func selectNewestOfBothRoles(
+	db *gorm.DB, userID uuid.UUID, scope openapi.ListBookingsParamsScope, page database.PageRequest,
+) (*gorm.DB, error) {
+	customerCondition, driverCondition := "customer_id = ? AND is_open", "driver_id = ? AND is_open"
+	if scope == openapi.ListBookingsParamsScopePast {
+		customerCondition = "customer_id = ? AND NOT is_open"
+		driverCondition = "driver_id = ? AND NOT is_open AND assigned_at IS NOT NULL"
+	}
+	asCustomer, err := page.Restrict(db.Table("bookings").Where(customerCondition, userID))
+	if err != nil {
+		return nil, err
+	}
+	asDriver, err := page.Restrict(db.Table("bookings").Where(driverCondition, userID))
+	return db.Table("((?) UNION ALL (?)) AS bookings", asCustomer, asDriver), err
 }

@@ -25,22 +25,30 @@ func (p PageRequest) GetSize() int {
 	return *p.Limit
 }
 
-// FindPage returns a page of query, newest first by its table's sequence column, and the next page's cursor.
-func FindPage[Row any](query *gorm.DB, page PageRequest, getSequence func(Row) int64) ([]Row, *string, error) {
+// Restrict limits query to the page and one more row, newest first by the table's sequence column.
+func (p PageRequest) Restrict(query *gorm.DB) (*gorm.DB, error) {
 	column := clause.Column{Table: clause.CurrentTable, Name: "sequence"}
-	if page.Cursor != nil {
-		sequence, err := strconv.ParseInt(*page.Cursor, 10, 64)
+	if p.Cursor != nil {
+		sequence, err := strconv.ParseInt(*p.Cursor, 10, 64)
 		if err != nil {
-			return nil, nil, apperror.NewInvalidField("cursor", "is not the nextCursor of an earlier page")
+			return nil, apperror.NewInvalidField("cursor", "is not the nextCursor of an earlier page")
 		}
 		query = query.Where(clause.Lt{Column: column, Value: sequence})
 	}
+	return query.Order(clause.OrderByColumn{Column: column, Desc: true}).Limit(p.GetSize() + 1), nil
+}
 
-	size := page.GetSize()
-	var rows []Row
-	if err := query.Order(clause.OrderByColumn{Column: column, Desc: true}).Limit(size + 1).Find(&rows).Error; err != nil {
+// FindPage returns a page of query, newest first by its table's sequence column, and the next page's cursor.
+func FindPage[Row any](query *gorm.DB, page PageRequest, getSequence func(Row) int64) ([]Row, *string, error) {
+	query, err := page.Restrict(query)
+	if err != nil {
 		return nil, nil, err
 	}
+	var rows []Row
+	if err := query.Find(&rows).Error; err != nil {
+		return nil, nil, err
+	}
+	size := page.GetSize()
 	if len(rows) <= size {
 		return rows, nil, nil
 	}
