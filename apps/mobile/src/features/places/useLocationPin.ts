@@ -33,7 +33,7 @@ export interface LocationPin {
 }
 
 /** A location that the user sets by GPS, by address search or on the map. */
-export function useLocationPin(initialPoint?: PinPoint): LocationPin {
+export function useLocationPin(initialPoint?: PinPoint, onMove?: (point: Coordinates) => void): LocationPin {
   const { location: locationAdapter } = getAdapters();
   const { permission, requestPermission } = usePermission(locationAdapter);
   const [focus, setFocus] = useState({ point: initialPoint, key: 0 });
@@ -50,6 +50,7 @@ export function useLocationPin(initialPoint?: PinPoint): LocationPin {
   const moveTo = (nextPoint: PinPoint): void => {
     positioning.reset();
     setMovedPoint(nextPoint);
+    onMove?.(nextPoint);
   };
   const jumpTo = (nextPoint: PinPoint): void => {
     moveTo(nextPoint);

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { useIsUploadingPhoto } from '../../api/media';
+import type { Schemas } from '../../api/types';
+import { useUser } from '../../stores/session';
+import { showToast, useFormSubmission, type FormSubmission } from '../../ui';
+import { savePlace } from './placeRequests';
+import { useLocationPin, type LocationPin } from './useLocationPin';
+
+const schema = z.object({
+  label: z
+    .string()
+    .check(
+      z.trim(),
+      z.minLength(1, 'Give this place a name.'),
+      z.maxLength(40, 'Use at most 40 characters.'),
+    ),
+  landmark: z.string().check(z.trim(), z.maxLength(200, 'Use at most 200 characters.')),
+  // The server checks its form, because only the server normalises it.
+  ghanaPostGps: z.string().check(z.trim()),
+  photoUrls: z.array(z.string()),
+});
+
+export interface PlaceForm {
+  form: UseFormReturn<z.infer<typeof schema>>;
+  pin: LocationPin;
+  submission: FormSubmission;
+  /** The pin has an address and no photo is still uploading. */
+  canSubmit: boolean;
+  hasUnsavedChanges: boolean;
+}
+
+interface PlaceFormOptions {
+  /** The place to edit. A new place starts at the sign-up location. */
+  place?: Schemas['Place'];
+  defaultLabel?: string;
+  onSaved: () => void;
+}
+
+export function usePlaceForm({ place, defaultLabel = '', onSaved }: PlaceFormOptions): PlaceForm {
+  const user = useUser();
+  const pin = useLocationPin(place ?? user.location);
+  const isUploadingPhoto = useIsUploadingPhoto();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      label: place?.label ?? defaultLabel,
+      landmark: place?.landmark ?? '',
+      ghanaPostGps: place?.ghanaPostGps ?? '',
+      photoUrls: place?.photoUrl ? [place.photoUrl] : [],
+    },
+  });
+  const { isDirty } = form.formState;
+  const submission = useFormSubmission(form, {
+    send: async ({ photoUrls, ...values }) => {
+      if (!pin.location) throw new Error('the place was submitted before its pin had an address');
+      await savePlace({ ...values, ...pin.location, photoUrl: photoUrls[0] }, place?.id);
+    },
+    onSuccess: ({ label }) => {
+      showToast(`${label} saved`);
+      onSaved();
+    },
+    errorFields: { ghana_post_gps_invalid: 'ghanaPostGps' },
+  });
+  return {
+    form,
+    pin,
+    submission,
+    canSubmit: pin.location !== undefined && !isUploadingPhoto,
+    hasUnsavedChanges: (isDirty || pin.hasMoved) && submission.isUnsent,
+  };
+}
