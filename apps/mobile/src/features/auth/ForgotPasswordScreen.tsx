@@ -5,13 +5,12 @@ import * as z from 'zod/mini';
 import { useConfigQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/routes';
 import {
-  Button,
   EmptyState,
-  ErrorBanner,
   FormTextField,
   Header,
   IntroCard,
   Screen,
+  SubmitButton,
   useFormSubmission,
 } from '../../ui';
 import { SupportContacts } from '../help/SupportContacts';
@@ -53,10 +52,7 @@ export function ForgotPasswordScreen({
     <Screen
       header={header}
       footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <Button label="Send code" loading={submission.isPending} onPress={submission.submit} />
-        </>
+        <SubmitButton label="Send code" submission={submission} />
       }
     >
       <IntroCard

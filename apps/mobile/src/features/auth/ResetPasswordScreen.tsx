@@ -7,12 +7,12 @@ import { getErrorMessage } from '../../api/errorMessages';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   Button,
-  ErrorBanner,
   FormTextField,
   Header,
   IntroCard,
   Screen,
   showToast,
+  SubmitButton,
   useFormSubmission,
 } from '../../ui';
 import { getNextFieldProps, NEW_PASSWORD_FIELD } from './fieldProps';
@@ -44,14 +44,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     <Screen
       header={<Header title="Set a new password" />}
       footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <Button
-            label="Save and sign in"
-            loading={submission.isPending}
-            onPress={submission.submit}
-          />
-        </>
+        <SubmitButton label="Save and sign in" submission={submission} />
       }
     >
       <IntroCard

@@ -12,11 +12,11 @@ import { radii } from '../../theme';
 import {
   Banner,
   Button,
-  ErrorBanner,
   FormTextField,
   Header,
   Row,
   Screen,
+  SubmitButton,
   useFormSubmission,
 } from '../../ui';
 import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, getNextFieldProps } from './fieldProps';
@@ -50,10 +50,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         />
       }
       footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <Button label="Sign in" loading={submission.isPending} onPress={submission.submit} />
-        </>
+        <SubmitButton label="Sign in" submission={submission} />
       }
     >
       {hasExpired && <Banner icon="time" message={errorMessages.unauthenticated} />}

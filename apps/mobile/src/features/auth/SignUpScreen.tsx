@@ -9,11 +9,11 @@ import { startSession } from '../../stores/session';
 import {
   Button,
   DiscardGuard,
-  ErrorBanner,
   FieldError,
   FormTextField,
   Header,
   Screen,
+  SubmitButton,
   useFormSubmission,
 } from '../../ui';
 import { useLocationPin } from '../places/useLocationPin';
@@ -69,12 +69,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       footer={
         <>
           <FieldError message={formState.errors.location?.message} />
-          <ErrorBanner error={submission.error} />
-          <Button
-            label="Create account"
-            loading={submission.isPending}
-            onPress={submission.submit}
-          />
+          <SubmitButton label="Create account" submission={submission} />
         </>
       }
     >

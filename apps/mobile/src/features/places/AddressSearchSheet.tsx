@@ -5,11 +5,13 @@ import type { Coordinates } from '../../lib/geo';
 import { colors } from '../../theme';
 import {
   BottomSheet,
+  Column,
   EmptyState,
   ErrorBanner,
   ListGroup,
   ListRow,
   SkeletonList,
+  Text,
   TextField,
 } from '../../ui';
 import { useAddressSearchQuery } from './geocoding';
@@ -59,7 +61,7 @@ function AddressSearch({ near, onSelect }: AddressSearchProps): ReactElement {
         />
       );
     return (
-      <ListGroup>
+      <Column><ListGroup>
         {query.data.map((address) => (
           <ListRow
             key={`${address.addressText} ${address.lat} ${address.lng}`}
@@ -69,7 +71,7 @@ function AddressSearch({ near, onSelect }: AddressSearchProps): ReactElement {
             onPress={() => onSelect(address)}
           />
         ))}
-      </ListGroup>
+      </ListGroup><Text variant="caption" color="textSecondary" align="center">© OpenStreetMap contributors, GeoNames</Text></Column>
     );
   };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Column, DiscardGuard, Text } from '../../ui';
+import { Button, Column, DiscardGuard, SubmitButton, Text } from '../../ui';
 import { PinAddress } from './PinAddress';
 import { PinMapScreen } from './PinMapScreen';
-import { PlaceFields, SavePlaceButton } from './PlaceFields';
+import { PlaceFields } from './PlaceFields';
 import { usePlaceForm } from './usePlaceForm';
 
 export function HomeSetupScreen({ navigation }: ScreenProps<'HomeSetup'>): ReactElement {
@@ -14,7 +14,7 @@ export function HomeSetupScreen({ navigation }: ScreenProps<'HomeSetup'>): React
       pin={placeForm.pin}
       pinLabel="Your home"
       trailing={<Button label="Skip" variant="link" onPress={openHome} />}
-      footer={<SavePlaceButton label="Save home" placeForm={placeForm} />}
+      footer={<SubmitButton label="Save home" submission={placeForm.submission} disabled={!placeForm.canSubmit} />}
     >
       <Column gap="none">
         <Text role="heading" variant="title">

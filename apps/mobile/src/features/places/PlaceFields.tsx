@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { Button, Column, ErrorBanner, FormTextField, PhotoField, Text } from '../../ui';
+import { Column, FormTextField, PhotoField, Text } from '../../ui';
 import type { PlaceForm } from './usePlaceForm';
 
 /** What helps a driver find the gate. */
@@ -37,26 +37,6 @@ export function PlaceFields({ form }: Pick<PlaceForm, 'form'>): ReactElement {
         autoCorrect={false}
         maxLength={20}
         returnKeyType="done"
-      />
-    </>
-  );
-}
-
-export function SavePlaceButton({
-  label,
-  placeForm: { submission, canSubmit },
-}: {
-  label: string;
-  placeForm: PlaceForm;
-}): ReactElement {
-  return (
-    <>
-      <ErrorBanner error={submission.error} />
-      <Button
-        label={label}
-        loading={submission.isPending}
-        disabled={!canSubmit}
-        onPress={submission.submit}
       />
     </>
   );

@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { usePlacesQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/routes';
-import { Chip, DiscardGuard, FormTextField, IconButton, Row, Text } from '../../ui';
+import { Chip, DiscardGuard, FormTextField, IconButton, Row, SubmitButton, Text } from '../../ui';
 import { PinAddress } from './PinAddress';
 import { PinMapScreen } from './PinMapScreen';
-import { PlaceFields, SavePlaceButton } from './PlaceFields';
+import { PlaceFields } from './PlaceFields';
 import { getPlaceIcon, PLACE_PRESETS } from './placeIcon';
 import { usePlaceForm } from './usePlaceForm';
 
@@ -28,7 +28,7 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
       pinLabel="This place"
       pinIcon={getPlaceIcon(label)}
       leading={<IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
-      footer={<SavePlaceButton label="Save place" placeForm={placeForm} />}
+      footer={<SubmitButton label="Save place" submission={placeForm.submission} disabled={!placeForm.canSubmit} />}
     >
       <Text role="heading" variant="title">
         {place ? 'Edit place' : 'Add a place'}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useWalletQuery } from '../../api/queries';
+import type { Schemas } from '../../api/types';
+import { formatShortAmount } from '../../lib/money';
+import { useIsOnline } from '../../stores/connection';
+import { Banner, Button, ErrorBanner, showToast } from '../../ui';
+import { getRequiredTopUp } from './shortfall';
+import { resumeSubscription } from './subscriptionRequests';
+
+interface SubscriptionProps {
+  subscription: Schemas['Subscription'];
+}
+
+function useRequiredTopUp({ priceGhs }: Schemas['Subscription']): string | undefined {
+  return getRequiredTopUp(priceGhs, useWalletQuery().data?.balanceGhs);
+}
+
+export function LowBalanceBanner({ subscription }: SubscriptionProps): ReactElement | null {
+  const navigation = useNavigation();
+  const amountGhs = useRequiredTopUp(subscription);
+  return amountGhs ? (
+    <Banner
+      tone="warning"
+      message="Your wallet won’t cover the next charge."
+      action={{ label: 'Top up', onPress: () => navigation.navigate('TopUp', { amountGhs }) }}
+    />
+  ) : null;
+}
+
+/** Says why a subscription is paused, and resumes it, after a top-up if it needs one. */
+export function ResumePanel({ subscription }: SubscriptionProps): ReactElement {
+  const { id, pauseReason } = subscription;
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const amountGhs = useRequiredTopUp(subscription);
+  const resumption = useMutation({
+    mutationFn: () => resumeSubscription(id),
+    onSuccess: () => showToast('Subscription resumed'),
+  });
+  const needsTopUp = pauseReason === 'balance_insufficient' && amountGhs !== undefined;
+
+  return (
+    <>
+      {pauseReason === 'balance_insufficient' && (
+        <Banner tone="warning" message="Paused because your wallet didn’t cover a pickup." />
+      )}
+      {pauseReason === 'service_unpriced' && (
+        <Banner tone="warning" message="Paused because this size was unavailable. Edit it, then resume." />
+      )}
+      <ErrorBanner error={resumption.error} />
+      {needsTopUp ? (
+        <Button
+          label={`Top up ${formatShortAmount(amountGhs)} and resume`}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('TopUp', { amountGhs, resumeSubscriptionId: id })}
+        />
+      ) : (
+        <Button
+          label="Resume"
+          icon="play"
+          disabled={!isOnline}
+          loading={resumption.isPending}
+          onPress={() => resumption.mutate()}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useSubscriptionsQuery } from '../../api/queries';
+import { useIsOnline } from '../../stores/connection';
+import {
+  Button,
+  EmptyState,
+  Header,
+  OfflineBadge,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  Text,
+  useLastUpdatedLabel,
+} from '../../ui';
+import { SubscriptionCard } from './SubscriptionCard';
+import { SubscriptionDialog, type SubscriptionChange } from './SubscriptionDialog';
+
+export function SubscriptionsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const query = useSubscriptionsQuery();
+  const isOnline = useIsOnline();
+  const [change, setChange] = useState<SubscriptionChange>();
+  return (
+    <Screen
+      header={
+        <Header
+          title="Subscriptions"
+          subtitle={useLastUpdatedLabel(query)}
+          navigationButton="menu"
+          trailing={<OfflineBadge />}
+        />
+      }
+      onRefresh={query.refetch}
+      footer={
+        query.data && (
+          <>
+            <OfflineBanner message="Go online to change your subscriptions." />
+            <Button
+              label="New subscription"
+              icon="add"
+              variant={query.data.length === 0 ? 'primary' : 'outline'}
+              disabled={!isOnline}
+              onPress={() => navigation.navigate('SubscriptionForm')}
+            />
+          </>
+        )
+      }
+    >
+      <QueryState
+        query={query}
+        empty={
+          <EmptyState
+            vehicle="rubbish"
+            title="Never miss bin day"
+            message="Pick a day and we’ll collect your rubbish every week or fortnight. Skip or stop any time."
+          />
+        }
+      >
+        {(subscriptions) => (
+          <>
+            {subscriptions.map((subscription, index) => (
+              <SubscriptionCard
+                key={subscription.id}
+                subscription={subscription}
+                isHero={index === 0}
+                onAction={(action) => setChange({ action, subscription })}
+              />
+            ))}
+            <Text variant="caption" color="textSecondary" align="center">
+              Each pickup is paid from your wallet 24 hours before its time.
+            </Text>
+          </>
+        )}
+      </QueryState>
+      {change && <SubscriptionDialog change={change} onClose={() => setChange(undefined)} />}
+    </Screen>
+  );
+}
