@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch, type UseFormSetValue } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { errorMessages } from '../../api/errorMessages';
+import type { Schemas } from '../../api/types';
+import { showToast, useFormSubmission, type FormSubmission } from '../../ui';
+import { saveSubscription } from './subscriptionRequests';
+
+const schema = z.object({
+  placeId: z.string(),
+  size: z.enum(['small', 'large']),
+  weekday: z.number(),
+  frequency: z.enum(['weekly', 'fortnightly']),
+  timeOfDay: z
+    .string()
+    .check(
+      z.refine((time) => time >= '06:00' && time <= '19:00', errorMessages.schedule_outside_hours),
+    ),
+  contactless: z.boolean(),
+});
+
+type SubscriptionValues = z.infer<typeof schema>;
+
+export interface SubscriptionForm {
+  values: SubscriptionValues;
+  setValue: UseFormSetValue<SubscriptionValues>;
+  timeError: string | undefined;
+  submission: FormSubmission;
+  hasUnsavedChanges: boolean;
+}
+
+const DEFAULT_VALUES = {
+  size: 'small',
+  weekday: 4,
+  frequency: 'weekly',
+  timeOfDay: '07:00',
+  contactless: false,
+} as const;
+
+export function useSubscriptionForm(
+  subscription: Schemas['Subscription'] | undefined,
+  defaultPlaceId: string,
+  onSaved: () => void,
+): SubscriptionForm {
+  const defaultValues = { ...DEFAULT_VALUES, placeId: defaultPlaceId, ...subscription };
+  const form = useForm<SubscriptionValues>({ resolver: zodResolver(schema), defaultValues });
+  const values = { ...defaultValues, ...useWatch({ control: form.control }) };
+  const { errors, isDirty } = form.formState;
+  const submission = useFormSubmission(form, {
+    send: (input) => saveSubscription(input, subscription?.id),
+    onSuccess: () => {
+      showToast(subscription ? 'Subscription saved' : 'Subscription started');
+      onSaved();
+    },
+  });
+  return {
+    values,
+    setValue: (name, value) => form.setValue(name, value, { shouldDirty: true, shouldValidate: true }),
+    timeError: errors.timeOfDay?.message,
+    submission,
+    hasUnsavedChanges: isDirty && submission.isUnsent,
+  };
+}
