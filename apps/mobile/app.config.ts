@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 const APP_ID = 'com.soako.app';
 const CANVAS_COLOR = '#0A0E14';
@@ -27,7 +28,7 @@ export default function createConfig(): ExpoConfig {
     name: 'Soako',
     slug: 'soako',
     scheme: 'soako',
-    version: '1.0.0',
+    version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'dark',

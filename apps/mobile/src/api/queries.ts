@@ -53,6 +53,13 @@ export function useSubscriptionsQuery(): UseQueryResult<Schemas['Subscription'][
   });
 }
 
+export function useDriverQuery(): UseQueryResult<Schemas['Driver']> {
+  return useQuery({
+    queryKey: queryKeys.driver,
+    queryFn: () => getJson<Schemas['Driver']>('/driver'),
+  });
+}
+
 export function useBookingsQuery(
   scope: 'current' | 'past',
 ): UseInfiniteQueryResult<Schemas['Booking'][]> {

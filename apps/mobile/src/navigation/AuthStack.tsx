@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
+import { ForgotPasswordScreen } from '../features/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen';
+import { SignInScreen } from '../features/auth/SignInScreen';
+import { SignUpScreen } from '../features/auth/SignUpScreen';
+import { WelcomeScreen } from '../features/auth/WelcomeScreen';
 import { useSessionStore } from '../stores/session';
 import { Stack, useStackOptions } from './stack';
-import { UnbuiltScreen } from './UnbuiltScreen';
 
 export function AuthStack(): ReactElement {
   const hasExpired = useSessionStore((state) => state.endReason === 'expired');
@@ -10,11 +14,11 @@ export function AuthStack(): ReactElement {
       initialRouteName={hasExpired ? 'SignIn' : 'Welcome'}
       screenOptions={useStackOptions()}
     >
-      <Stack.Screen name="Welcome" component={UnbuiltScreen} />
-      <Stack.Screen name="SignUp" component={UnbuiltScreen} />
-      <Stack.Screen name="SignIn" component={UnbuiltScreen} />
-      <Stack.Screen name="ForgotPassword" component={UnbuiltScreen} />
-      <Stack.Screen name="ResetPassword" component={UnbuiltScreen} />
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }

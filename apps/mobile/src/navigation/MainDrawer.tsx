@@ -1,5 +1,8 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
+import { HelpScreen } from '../features/help/HelpScreen';
+import { SavedPlacesScreen } from '../features/places/SavedPlacesScreen';
+import { SubscriptionsScreen } from '../features/subscriptions/SubscriptionsScreen';
 import { useUser } from '../stores/session';
 import { colors } from '../theme';
 import { DrawerContent } from './DrawerContent';
@@ -24,13 +27,13 @@ export function MainDrawer(): ReactElement {
       <Drawer.Screen name="Tabs" component={MainTabs} />
       {isCustomer && (
         <>
-          <Drawer.Screen name="Subscriptions" component={UnbuiltScreen} />
-          <Drawer.Screen name="SavedPlaces" component={UnbuiltScreen} />
+          <Drawer.Screen name="Subscriptions" component={SubscriptionsScreen} />
+          <Drawer.Screen name="SavedPlaces" component={SavedPlacesScreen} />
           <Drawer.Screen name="SavedCards" component={UnbuiltScreen} />
         </>
       )}
       <Drawer.Screen name="Notifications" component={UnbuiltScreen} />
-      <Drawer.Screen name="Help" component={UnbuiltScreen} />
+      <Drawer.Screen name="Help" component={HelpScreen} />
     </Drawer.Navigator>
   );
 }

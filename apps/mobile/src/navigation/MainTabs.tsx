@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BookingsScreen } from '../features/bookings/BookingsScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { useUser } from '../stores/session';
 import { colors, textStyles } from '../theme';
 import { Icon } from '../ui';
@@ -53,7 +54,7 @@ export function MainTabs(): ReactElement {
           <Tab.Screen name="Earnings" component={UnbuiltScreen} />
         </>
       )}
-      <Tab.Screen name="Profile" component={UnbuiltScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

@@ -4,6 +4,13 @@ import { BookingDetailScreen } from '../features/bookingdetail/BookingDetailScre
 import { ReportProblemScreen } from '../features/problemreports/ReportProblemScreen';
 import { RateScreen } from '../features/reviews/RateScreen';
 import { TrackingScreen } from '../features/tracking/TrackingScreen';
+import { HomeSetupScreen } from '../features/places/HomeSetupScreen';
+import { PlaceFormScreen } from '../features/places/PlaceFormScreen';
+import { ChangePasswordScreen } from '../features/profile/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
+import { EditProfileScreen } from '../features/profile/EditProfileScreen';
+import { NotificationSettingsScreen } from '../features/profile/NotificationSettingsScreen';
+import { SubscriptionFormScreen } from '../features/subscriptions/SubscriptionFormScreen';
 import { useSessionStore, useUser } from '../stores/session';
 import { MainDrawer } from './MainDrawer';
 import { Stack, useStackOptions } from './stack';
@@ -24,14 +31,14 @@ export function SignedInStack(): ReactElement {
     >
       <Stack.Screen name="Main" component={MainDrawer} />
       <Stack.Screen name="Chat" component={UnbuiltScreen} />
-      <Stack.Screen name="EditProfile" component={UnbuiltScreen} />
-      <Stack.Screen name="ChangePassword" component={UnbuiltScreen} />
-      <Stack.Screen name="NotificationSettings" component={UnbuiltScreen} />
-      <Stack.Screen name="DeleteAccount" component={UnbuiltScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       {isCustomer ? (
         <>
-          <Stack.Screen name="HomeSetup" component={UnbuiltScreen} />
-          <Stack.Screen name="PlaceForm" component={UnbuiltScreen} />
+          <Stack.Screen name="HomeSetup" component={HomeSetupScreen} />
+          <Stack.Screen name="PlaceForm" component={PlaceFormScreen} />
           <Stack.Screen name="ServiceForm" component={UnbuiltScreen} />
           <Stack.Screen name="LocationPicker" component={UnbuiltScreen} />
           <Stack.Screen name="DriverSelect" component={UnbuiltScreen} />
@@ -43,7 +50,7 @@ export function SignedInStack(): ReactElement {
           <Stack.Screen name="Rate" component={RateScreen} />
           <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
           <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
-          <Stack.Screen name="SubscriptionForm" component={UnbuiltScreen} />
+          <Stack.Screen name="SubscriptionForm" component={SubscriptionFormScreen} />
         </>
       ) : (
         <>

@@ -7,7 +7,10 @@ import { Column, Divider, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked' | 'aria-label'> {
+export interface ListRowProps extends Pick<
+  ViewProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
+> {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;

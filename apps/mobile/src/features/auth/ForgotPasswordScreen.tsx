@@ -49,12 +49,7 @@ export function ForgotPasswordScreen({
     );
 
   return (
-    <Screen
-      header={header}
-      footer={
-        <SubmitButton label="Send code" submission={submission} />
-      }
-    >
+    <Screen header={header} footer={<SubmitButton label="Send code" submission={submission} />}>
       <IntroCard
         icon="key"
         title="Let’s get you back in"

@@ -43,9 +43,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
   return (
     <Screen
       header={<Header title="Set a new password" />}
-      footer={
-        <SubmitButton label="Save and sign in" submission={submission} />
-      }
+      footer={<SubmitButton label="Save and sign in" submission={submission} />}
     >
       <IntroCard
         icon="mail-open"

@@ -49,9 +49,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           navigationButton={navigation.canGoBack() ? 'back' : 'none'}
         />
       }
-      footer={
-        <SubmitButton label="Sign in" submission={submission} />
-      }
+      footer={<SubmitButton label="Sign in" submission={submission} />}
     >
       {hasExpired && <Banner icon="time" message={errorMessages.unauthenticated} />}
       <SunsetScene vehicle="supply" style={styles.scene} />

@@ -55,7 +55,8 @@ export const QUESTIONS: Record<Schemas['Role'], Question[]> = {
     },
     {
       question: 'What if I can’t finish a job?',
-      answer: 'Open the job, say that you can’t complete it and give the reason. The customer is refunded in full.',
+      answer:
+        'Open the job, say that you can’t complete it and give the reason. The customer is refunded in full.',
     },
     {
       question: 'How am I paid?',

@@ -61,17 +61,22 @@ function AddressSearch({ near, onSelect }: AddressSearchProps): ReactElement {
         />
       );
     return (
-      <Column><ListGroup>
-        {query.data.map((address) => (
-          <ListRow
-            key={`${address.addressText} ${address.lat} ${address.lng}`}
-            {...KIND_STYLES[address.kind]}
-            title={address.name}
-            subtitle={address.area}
-            onPress={() => onSelect(address)}
-          />
-        ))}
-      </ListGroup><Text variant="caption" color="textSecondary" align="center">© OpenStreetMap contributors, GeoNames</Text></Column>
+      <Column>
+        <ListGroup>
+          {query.data.map((address) => (
+            <ListRow
+              key={`${address.addressText} ${address.lat} ${address.lng}`}
+              {...KIND_STYLES[address.kind]}
+              title={address.name}
+              subtitle={address.area}
+              onPress={() => onSelect(address)}
+            />
+          ))}
+        </ListGroup>
+        <Text variant="caption" color="textSecondary" align="center">
+          © OpenStreetMap contributors, GeoNames
+        </Text>
+      </Column>
     );
   };
 

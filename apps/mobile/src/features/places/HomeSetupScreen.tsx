@@ -14,7 +14,13 @@ export function HomeSetupScreen({ navigation }: ScreenProps<'HomeSetup'>): React
       pin={placeForm.pin}
       pinLabel="Your home"
       trailing={<Button label="Skip" variant="link" onPress={openHome} />}
-      footer={<SubmitButton label="Save home" submission={placeForm.submission} disabled={!placeForm.canSubmit} />}
+      footer={
+        <SubmitButton
+          label="Save home"
+          submission={placeForm.submission}
+          disabled={!placeForm.canSubmit}
+        />
+      }
     >
       <Column gap="none">
         <Text role="heading" variant="title">

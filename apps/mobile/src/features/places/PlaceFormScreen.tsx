@@ -28,7 +28,13 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
       pinLabel="This place"
       pinIcon={getPlaceIcon(label)}
       leading={<IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
-      footer={<SubmitButton label="Save place" submission={placeForm.submission} disabled={!placeForm.canSubmit} />}
+      footer={
+        <SubmitButton
+          label="Save place"
+          submission={placeForm.submission}
+          disabled={!placeForm.canSubmit}
+        />
+      }
     >
       <Text role="heading" variant="title">
         {place ? 'Edit place' : 'Add a place'}
@@ -43,7 +49,11 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
         returnKeyType="done"
       />
       {label === '' && (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+        >
           <Row gap="sm">
             {PLACE_PRESETS.map((preset) => (
               <Chip

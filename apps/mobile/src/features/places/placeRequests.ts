@@ -10,7 +10,9 @@ function refetchPlaces(): Promise<void> {
 
 /** Replaces the place `placeId`, or creates one without it. */
 export async function savePlace(input: Schemas['PlaceInput'], placeId?: string): Promise<void> {
-  await (placeId ? sendJson('put', `/places/${placeId}`, input) : sendJson('post', '/places', input));
+  await (placeId
+    ? sendJson('put', `/places/${placeId}`, input)
+    : sendJson('post', '/places', input));
   await refetchPlaces();
 }
 

@@ -33,7 +33,10 @@ export interface LocationPin {
 }
 
 /** A location that the user sets by GPS, by address search or on the map. */
-export function useLocationPin(initialPoint?: PinPoint, onMove?: (point: Coordinates) => void): LocationPin {
+export function useLocationPin(
+  initialPoint?: PinPoint,
+  onMove?: (point: Coordinates) => void,
+): LocationPin {
   const { location: locationAdapter } = getAdapters();
   const { permission, requestPermission } = usePermission(locationAdapter);
   const [focus, setFocus] = useState({ point: initialPoint, key: 0 });

@@ -13,9 +13,14 @@ export function DeletionBlockedState({ preview }: { preview: DeletionPreview }):
     count > 0
       ? {
           message: `You have ${count} open ${noun}${count === 1 ? '' : 's'}. Come back when ${count === 1 ? 'it has' : 'they have'} ended.`,
-          action: { label: `See my ${noun}s`, onPress: () => openTab(isDriver ? 'Jobs' : 'Bookings') },
+          action: {
+            label: `See my ${noun}s`,
+            onPress: () => openTab(isDriver ? 'Jobs' : 'Bookings'),
+          },
         }
-      : { message: 'A payment is still in progress. Come back when it has ended, in a few minutes.' };
+      : {
+          message: 'A payment is still in progress. Come back when it has ended, in a few minutes.',
+        };
   return (
     <EmptyState
       icon="hourglass"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useDriverQuery } from '../../api/queries';
 import { colors } from '../../theme';
 import {
   Badge,
@@ -14,7 +15,6 @@ import {
   Text,
   VehicleTile,
 } from '../../ui';
-import { useDriverQuery } from '../driver/queries';
 import { DriverRating, serviceLabels } from '../services';
 
 export function DriverSection(): ReactElement {

@@ -29,8 +29,7 @@ export async function deleteAccount(request: Schemas['DeletionRequest']): Promis
   try {
     await sendJson('post', PATH, request);
   } catch (error) {
-    if (hasErrorCode(error, 'deletion_blocked'))
-      await queryClient.invalidateQueries({ queryKey });
+    if (hasErrorCode(error, 'deletion_blocked')) await queryClient.invalidateQueries({ queryKey });
     throw error;
   }
   await endSession('signed_out');

@@ -6,8 +6,13 @@ import { serviceTints } from '../../theme';
 import { Icon, OptionCard, Row } from '../../ui';
 import { rubbishSizes } from '../services';
 
-export function findPriceRule(rules: Schemas['PriceRule'][], service: Schemas['Service'], variant: string): Schemas['PriceRule'] | undefined {
-  const findRule = (name: Schemas['Service']): Schemas['PriceRule'] | undefined => rules.find((rule) => rule.service === name && rule.variant === variant);
+export function findPriceRule(
+  rules: Schemas['PriceRule'][],
+  service: Schemas['Service'],
+  variant: string,
+): Schemas['PriceRule'] | undefined {
+  const findRule = (name: Schemas['Service']): Schemas['PriceRule'] | undefined =>
+    rules.find((rule) => rule.service === name && rule.variant === variant);
   return findRule(service) ?? findRule('rubbish');
 }
 
@@ -17,7 +22,11 @@ interface RubbishSizeOptionsProps {
   onChange: (size: Schemas['Size']) => void;
 }
 
-export function RubbishSizeOptions({ service, value, onChange }: RubbishSizeOptionsProps): ReactElement {
+export function RubbishSizeOptions({
+  service,
+  value,
+  onChange,
+}: RubbishSizeOptionsProps): ReactElement {
   const rules = usePricesQuery().data;
   const bin = <Icon name="trash" size={24} color={serviceTints.rubbish} />;
   return (
@@ -30,7 +39,12 @@ export function RubbishSizeOptions({ service, value, onChange }: RubbishSizeOpti
             title={rubbishSizes[size].label}
             subtitle={rubbishSizes[size].unit}
             detail={rule ? formatAmount(rule.baseGhs) : rules && 'Unavailable'}
-            graphic={<>{bin}{size === 'large' && bin}</>}
+            graphic={
+              <>
+                {bin}
+                {size === 'large' && bin}
+              </>
+            }
             selected={size === value}
             disabled={rules && !rule}
             onPress={() => onChange(size)}

@@ -109,7 +109,11 @@ export function SubscriptionCard({
         <Row gap="none" align="stretch">
           {isActive && (
             <>
-              <CardAction icon="play-skip-forward-outline" label="Skip next" onPress={() => onAction('skip')} />
+              <CardAction
+                icon="play-skip-forward-outline"
+                label="Skip next"
+                onPress={() => onAction('skip')}
+              />
               <CardAction icon="pause-outline" label="Pause" onPress={() => onAction('pause')} />
             </>
           )}
@@ -118,7 +122,11 @@ export function SubscriptionCard({
             label="Edit"
             onPress={() => navigation.navigate('SubscriptionForm', { subscriptionId: id })}
           />
-          <CardAction icon="close-circle-outline" label="Cancel" onPress={() => onAction('cancel')} />
+          <CardAction
+            icon="close-circle-outline"
+            label="Cancel"
+            onPress={() => onAction('cancel')}
+          />
         </Row>
       </Column>
     </Container>

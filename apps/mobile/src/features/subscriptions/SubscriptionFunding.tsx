@@ -47,7 +47,10 @@ export function ResumePanel({ subscription }: SubscriptionProps): ReactElement {
         <Banner tone="warning" message="Paused because your wallet didn’t cover a pickup." />
       )}
       {pauseReason === 'service_unpriced' && (
-        <Banner tone="warning" message="Paused because this size was unavailable. Edit it, then resume." />
+        <Banner
+          tone="warning"
+          message="Paused because this size was unavailable. Edit it, then resume."
+        />
       )}
       <ErrorBanner error={resumption.error} />
       {needsTopUp ? (

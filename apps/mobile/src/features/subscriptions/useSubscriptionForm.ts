@@ -55,7 +55,8 @@ export function useSubscriptionForm(
   });
   return {
     values,
-    setValue: (name, value) => form.setValue(name, value, { shouldDirty: true, shouldValidate: true }),
+    setValue: (name, value) =>
+      form.setValue(name, value, { shouldDirty: true, shouldValidate: true }),
     timeError: errors.timeOfDay?.message,
     submission,
     hasUnsavedChanges: isDirty && submission.isUnsent,
