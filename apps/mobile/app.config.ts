@@ -34,7 +34,13 @@ export default function createConfig(): ExpoConfig {
     userInterfaceStyle: 'dark',
     backgroundColor: CANVAS_COLOR,
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APP_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
     android: {
       package: APP_ID,
       allowBackup: false,
