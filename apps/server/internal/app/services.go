@@ -77,7 +77,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 		Bookings: s.Bookings, Drivers: s.Drivers, Geocoding: s.Geocoding, Notifications: s.Notifications,
 		Payments: s.Payments, Places: s.Places, Pricing: s.Pricing, Routing: s.Routing, Wallet: s.Wallet,
 	}
-	s.Chat = &chat.Service{DB: db, Clock: clock, Broker: broker, Notifications: s.Notifications}
+	s.Chat = chat.NewService(db, clock, broker, s.Notifications)
 	s.Tracking = &tracking.Service{
 		DB: db, Clock: clock, Broker: broker, Notifications: s.Notifications, Drivers: s.Drivers, Routing: s.Routing,
 	}

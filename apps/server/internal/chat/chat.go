@@ -23,6 +23,13 @@ type Service struct {
 	Clock         clockwork.Clock
 	Broker        *realtime.Broker
 	Notifications *notifications.Service
+
+	writer *writer
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, clock clockwork.Clock, broker *realtime.Broker, notifier *notifications.Service) *Service {
+	return &Service{DB: db, Clock: clock, Broker: broker, Notifications: notifier, writer: newWriter(db)}
 }
 
 // ListMessages returns the page of messages after the one whose id is afterID, or the first page, oldest first.

@@ -2,7 +2,6 @@ package chat
 
 import (
 	"context"
-	"database/sql"
 	"errors"
 	"reflect"
 	"time"
@@ -37,36 +36,17 @@ func (s *Service) SendMessage(
 		return openapi.Message{}, apperror.NewInvalidField("text", "must not be blank without imageUrl")
 	}
 
-	var booking bookings.Booking
-	err := insertMessage(db, message).Scan(&message.Sequence, &booking.CustomerID, &booking.DriverID)
-	if errors.Is(err, sql.ErrNoRows) || database.IsViolation(err, "messages_one_per_request") {
+	saved, err := s.writer.saveMessage(message)
+	if errors.Is(err, errNotAllowed) || database.IsViolation(err, "messages_one_per_request") {
 		return resolveRefusal(db, message)
 	}
 	if err != nil {
 		return openapi.Message{}, err
 	}
+	message.Sequence = saved.Sequence
+	booking := bookings.Booking{Draft: bookings.Draft{CustomerID: saved.CustomerID}, DriverID: saved.DriverID}
 	s.Broker.Publish(realtime.Event{Name: realtime.EventMessageNew, Data: message, UserIDs: booking.GetParticipantIDs()})
 	return message, nil
-}
-
-// insertMessage authorises, numbers and saves message in one round trip. It returns no row for a refusal.
-func insertMessage(db *gorm.DB, message openapi.Message) *sql.Row {
-	return db.Raw(`
-		WITH booking AS (
-			SELECT id, customer_id, driver_id FROM bookings
-			WHERE id = ? AND ? IN (customer_id, driver_id) AND (ended_at IS NULL OR ended_at > ?)
-		), chat AS (
-			INSERT INTO chats (booking_id, last_sequence, alert_due_at) SELECT id, 1, ? FROM booking
-			ON CONFLICT (booking_id) DO UPDATE SET
-				last_sequence = chats.last_sequence + 1, alert_due_at = coalesce(chats.alert_due_at, excluded.alert_due_at)
-			RETURNING booking_id, last_sequence
-		), saved AS (
-			INSERT INTO messages (id, booking_id, sequence, sender_id, request_id, text, image_url, sent_at)
-			SELECT ?, booking_id, last_sequence, ?, ?, ?, ?, ? FROM chat
-		)
-		SELECT last_sequence, customer_id, driver_id FROM booking, chat`,
-		message.BookingID, message.SenderID, message.SentAt.Add(-bookings.ChatGracePeriod), message.SentAt.Add(alertDelay),
-		message.ID, message.SenderID, message.RequestID, message.Text, message.ImageURL, message.SentAt).Row()
 }
 
 // resolveRefusal returns the stored message if refused repeats one, and otherwise the reason for the refusal.
