@@ -2,10 +2,10 @@ package chat
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"soako/internal/database"
 )
@@ -17,7 +17,7 @@ const (
 )
 
 type chatRow struct {
-	BookingID       uuid.UUID `gorm:"primaryKey"`
+	ID              uuid.UUID `gorm:"primaryKey;column:booking_id"`
 	LastSequence    int
 	AlertedSequence int
 }
@@ -28,24 +28,11 @@ func (chatRow) TableName() string {
 
 // SendDueAlerts tells each participant of their newest unread message that has had no alert.
 func (s *Service) SendDueAlerts(ctx context.Context) error {
-	var bookingIDs []uuid.UUID
-	err := s.DB.WithContext(ctx).Model(&chatRow{}).Where("alert_due_at <= ?", s.Clock.Now()).Pluck("booking_id", &bookingIDs).Error
-	errs := []error{err}
-	for _, bookingID := range bookingIDs {
-		errs = append(errs, database.RunInTransaction(ctx, s.DB, func(tx *database.Tx) error {
-			return s.sendAlerts(tx, bookingID)
-		}))
-	}
-	return errors.Join(errs...)
+	selectDue := func(db *gorm.DB) *gorm.DB { return db.Where("alert_due_at <= ?", s.Clock.Now()) }
+	return database.ProcessDueRows(ctx, s.DB, selectDue, s.sendAlerts)
 }
 
-func (s *Service) sendAlerts(tx *database.Tx, bookingID uuid.UUID) error {
-	var chat chatRow
-	result := tx.Clauses(database.ForUpdateSkipLocked).Find(&chat, "booking_id = ? AND alert_due_at <= ?", bookingID, s.Clock.Now())
-	if result.Error != nil || result.RowsAffected == 0 {
-		return result.Error
-	}
-
+func (s *Service) sendAlerts(tx *database.Tx, chat *chatRow) error {
 	var alerts []struct {
 		RecipientID uuid.UUID
 		SenderName  string
@@ -62,14 +49,14 @@ func (s *Service) sendAlerts(tx *database.Tx, bookingID uuid.UUID) error {
 			ORDER BY sequence DESC LIMIT 1
 		) newest
 		JOIN users ON users.id = newest.sender_id
-		WHERE bookings.id = ?`, maxPreviewCharacters, chat.AlertedSequence, bookingID).Scan(&alerts).Error
+		WHERE bookings.id = ?`, maxPreviewCharacters, chat.AlertedSequence, chat.ID).Scan(&alerts).Error
 	if err != nil {
 		return err
 	}
 	for _, alert := range alerts {
-		if err := s.Notifications.ReplaceChatAlert(tx, alert.RecipientID, bookingID, alert.SenderName, alert.Preview); err != nil {
+		if err := s.Notifications.ReplaceChatAlert(tx, alert.RecipientID, chat.ID, alert.SenderName, alert.Preview); err != nil {
 			return err
 		}
 	}
-	return tx.Model(&chat).Updates(map[string]any{"alerted_sequence": chat.LastSequence, "alert_due_at": nil}).Error
+	return tx.Model(chat).Updates(map[string]any{"alerted_sequence": chat.LastSequence, "alert_due_at": nil}).Error
 }

@@ -127,7 +127,8 @@ func (w *writer) insertMessages(batch []*pendingMessage) (map[uuid.UUID]savedMes
 				row_number() OVER (PARTITION BY "bookingId" ORDER BY draft.id DESC) - 1 AS later_message_count
 			FROM json_to_recordset(?) AS draft (
 				id uuid, "bookingId" uuid, "senderId" uuid, "requestId" text, text text, "imageUrl" text, "sentAt" timestamptz)
-			JOIN bookings ON bookings.id = "bookingId"
+			-- LIMIT keeps this an index lookup. The planner expects 100 drafts and would scan a small table.
+			CROSS JOIN LATERAL (SELECT customer_id, driver_id, ended_at FROM bookings WHERE id = "bookingId" LIMIT 1) booking
 			WHERE "senderId" IN (customer_id, driver_id) AND (ended_at IS NULL OR ended_at + ?::interval > "sentAt")
 		), chat AS (
 			INSERT INTO chats (booking_id, last_sequence, alert_due_at)

@@ -137,6 +137,32 @@ func TestMessage_SequencesHaveNoGapUnderConcurrentSendersAndRetries(t *testing.T
 	}
 }
 
+func TestMessage_ThatIsRefusedAffectsNoConcurrentMessage(t *testing.T) {
+	t.Parallel()
+	const socketCount, messageCountPerSocket = 4, 20
+	server, job := startServerWithJob(t, openapi.BookingStatusAssigned)
+
+	var senders sync.WaitGroup
+	for _, sender := range []struct {
+		client    *apitest.Client
+		text      string
+		isRefused bool
+	}{{job.Customer, "Hello", false}, {job.Driver, "a\x00b", true}, {server.SignUpCustomer(), "Hello", true}} {
+		for range socketCount {
+			socket := sender.client.OpenSocket()
+			senders.Go(func() {
+				for range messageCountPerSocket {
+					ack := socket.SendFrame(buildMessageFrame(job.ID, uuid.NewString(), sender.text))
+					assert.Equal(t, sender.isRefused, ack.Error != nil)
+				}
+			})
+		}
+	}
+	senders.Wait()
+
+	require.Equal(t, socketCount*messageCountPerSocket+1, job.Driver.OpenSocket().SendText(job.ID, "Last").Sequence)
+}
+
 // Scenario 13.
 func TestListMessages_ReturnsEveryMissedMessageOnceInOrder(t *testing.T) {
 	t.Parallel()
