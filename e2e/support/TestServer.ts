@@ -1,11 +1,12 @@
 import type { Schemas } from '@soako/mobile/src/api/types';
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { ApiUser, OSU } from './ApiUser';
 import { getDatabaseUrl, queryDatabase } from './database';
-import { SERVER_BINARY } from './paths';
+import { ROOT_DIRECTORY, SERVER_BINARY } from './paths';
 
 export const PASSWORD = 'correct horse';
 /** A Monday at 09:00 in Accra. */
@@ -73,6 +74,19 @@ export class TestServer {
   /** Runs a statement as operations staff would, and returns its rows. */
   executeSql(statement: string, values?: unknown[]) {
     return queryDatabase(this.databaseName, statement, values);
+  }
+
+  /** Loads Accra's real roads if GEODATA_DIRECTORY has them. Routes are straight lines otherwise. */
+  async importAccraRoads() {
+    const directory = process.env.GEODATA_DIRECTORY;
+    if (!directory) return;
+    const extract = join(directory, 'accra-roads.osm.pbf');
+    execFileSync('go', ['-C', 'apps/server', 'run', './cmd/soako', 'import-map', extract], {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, CGO_ENABLED: '0', DATABASE_URL: getDatabaseUrl(this.databaseName) },
+      stdio: 'pipe',
+    });
+    await this.advanceClock({ seconds: 10 });
   }
 
   getTime() {
