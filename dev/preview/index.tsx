@@ -7,6 +7,8 @@ import { PhoneFrame } from './src/PhoneFrame';
 function PreviewApp(): ReactElement {
   return (
     <PhoneFrame>
+      {/* A phone's multiline input grows with its text. */}
+      <style>{'textarea { field-sizing: content }'}</style>
       <App adapters={browserAdapters} />
     </PhoneFrame>
   );

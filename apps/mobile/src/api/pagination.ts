@@ -34,3 +34,15 @@ export function usePaginatedQuery<Item>(
 export async function getItems<Item>(path: string, params?: object): Promise<Item[]> {
   return (await getJson<Page<Item>>(path, params)).items;
 }
+
+/** Fetches every page. `cursorName` is the parameter that takes `nextCursor`. */
+export async function getAllItems<Item>(
+  path: string,
+  params: object,
+  cursorName = 'cursor',
+): Promise<Item[]> {
+  const { items, nextCursor } = await getJson<Page<Item>>(path, { ...params, limit: 100 });
+  if (nextCursor === null) return items;
+  const nextParams = { ...params, [cursorName]: nextCursor };
+  return [...items, ...(await getAllItems<Item>(path, nextParams, cursorName))];
+}

@@ -1,5 +1,6 @@
 // Queries that several features read. A feature keeps its own queries in its directory.
 import {
+  queryOptions,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -53,11 +54,17 @@ export function useSubscriptionsQuery(): UseQueryResult<Schemas['Subscription'][
   });
 }
 
+// Operations verify and suspend drivers in the database, and no event reports that.
+const DRIVER_REFRESH_INTERVAL_MS = 60_000;
+
+export const driverQueryOptions = queryOptions({
+  queryKey: queryKeys.driver,
+  queryFn: () => getJson<Schemas['Driver']>('/driver'),
+  refetchInterval: DRIVER_REFRESH_INTERVAL_MS,
+});
+
 export function useDriverQuery(): UseQueryResult<Schemas['Driver']> {
-  return useQuery({
-    queryKey: queryKeys.driver,
-    queryFn: () => getJson<Schemas['Driver']>('/driver'),
-  });
+  return useQuery(driverQueryOptions);
 }
 
 export function useBookingsQuery(

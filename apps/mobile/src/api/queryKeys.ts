@@ -17,6 +17,7 @@ export const queryKeys = {
   payment: (paymentId: string): string[] => ['payments', paymentId],
   bookings: ['bookings'],
   bookingList: (scope: 'current' | 'past'): string[] => ['bookings', 'list', scope],
+  jobs: ['bookings', 'jobs'],
   booking: (bookingId: string): string[] => ['bookings', 'detail', bookingId],
   problemReports: (bookingId: string): string[] => ['bookings', 'problemReports', bookingId],
   tracking: (bookingId: string): string[] => ['tracking', bookingId],

@@ -1,6 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { HelpScreen } from '../features/help/HelpScreen';
+import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
 import { SavedPlacesScreen } from '../features/places/SavedPlacesScreen';
 import { SubscriptionsScreen } from '../features/subscriptions/SubscriptionsScreen';
 import { useUser } from '../stores/session';
@@ -32,7 +33,7 @@ export function MainDrawer(): ReactElement {
           <Drawer.Screen name="SavedCards" component={UnbuiltScreen} />
         </>
       )}
-      <Drawer.Screen name="Notifications" component={UnbuiltScreen} />
+      <Drawer.Screen name="Notifications" component={NotificationsScreen} />
       <Drawer.Screen name="Help" component={HelpScreen} />
     </Drawer.Navigator>
   );

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BookingsScreen } from '../features/bookings/BookingsScreen';
+import { DriverHomeScreen } from '../features/driver/DriverHomeScreen';
+import { EarningsScreen } from '../features/driver/EarningsScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { useUser } from '../stores/session';
@@ -50,8 +52,8 @@ export function MainTabs(): ReactElement {
         </>
       ) : (
         <>
-          <Tab.Screen name="Jobs" component={UnbuiltScreen} />
-          <Tab.Screen name="Earnings" component={UnbuiltScreen} />
+          <Tab.Screen name="Jobs" component={DriverHomeScreen} />
+          <Tab.Screen name="Earnings" component={EarningsScreen} />
         </>
       )}
       <Tab.Screen name="Profile" component={ProfileScreen} />

@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useConfigQuery } from '../api/queries';
 import { BookingDetailScreen } from '../features/bookingdetail/BookingDetailScreen';
-import { ReportProblemScreen } from '../features/problemreports/ReportProblemScreen';
-import { RateScreen } from '../features/reviews/RateScreen';
-import { TrackingScreen } from '../features/tracking/TrackingScreen';
+import { ChatScreen } from '../features/chat/ChatScreen';
+import { startChatSync } from '../features/chat/outbox';
+import { JobDetailScreen } from '../features/driver/JobDetailScreen';
+import { JobHistoryScreen } from '../features/driver/JobHistoryScreen';
+import { useDriverServices } from '../features/driver/useDriverServices';
+import { useAlerts } from '../features/notifications/useAlerts';
 import { HomeSetupScreen } from '../features/places/HomeSetupScreen';
 import { PlaceFormScreen } from '../features/places/PlaceFormScreen';
+import { ReportProblemScreen } from '../features/problemreports/ReportProblemScreen';
 import { ChangePasswordScreen } from '../features/profile/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '../features/profile/EditProfileScreen';
 import { NotificationSettingsScreen } from '../features/profile/NotificationSettingsScreen';
+import { RateScreen } from '../features/reviews/RateScreen';
 import { SubscriptionFormScreen } from '../features/subscriptions/SubscriptionFormScreen';
+import { TrackingScreen } from '../features/tracking/TrackingScreen';
 import { useSessionStore, useUser } from '../stores/session';
 import { MainDrawer } from './MainDrawer';
 import { Stack, useStackOptions } from './stack';
@@ -21,6 +27,9 @@ export function SignedInStack(): ReactElement {
   const isCustomer = useUser().role === 'customer';
   const isNewAccount = useSessionStore((state) => state.isNewAccount);
   useUserRefresh();
+  useAlerts();
+  useDriverServices();
+  useEffect(() => startChatSync(), []);
   // Keeps the offset to the server's clock current.
   useConfigQuery();
 
@@ -30,7 +39,7 @@ export function SignedInStack(): ReactElement {
       screenOptions={useStackOptions()}
     >
       <Stack.Screen name="Main" component={MainDrawer} />
-      <Stack.Screen name="Chat" component={UnbuiltScreen} />
+      <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
@@ -54,8 +63,8 @@ export function SignedInStack(): ReactElement {
         </>
       ) : (
         <>
-          <Stack.Screen name="JobDetail" component={UnbuiltScreen} />
-          <Stack.Screen name="JobHistory" component={UnbuiltScreen} />
+          <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+          <Stack.Screen name="JobHistory" component={JobHistoryScreen} />
         </>
       )}
     </Stack.Navigator>

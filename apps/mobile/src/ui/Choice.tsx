@@ -66,6 +66,15 @@ export function OptionCard({
   );
 }
 
+/** The picture of a switch. The control around it carries the role and the state. */
+export function SwitchTrack({ value }: { value: boolean }): ReactElement {
+  return (
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={styles.thumb} />
+    </View>
+  );
+}
+
 interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'trailing'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
@@ -78,11 +87,7 @@ export function SwitchRow({ value, onValueChange, ...props }: SwitchRowProps): R
       role="switch"
       aria-checked={value}
       onPress={() => onValueChange(!value)}
-      trailing={
-        <View style={[styles.track, value && styles.trackOn]}>
-          <View style={styles.thumb} />
-        </View>
-      }
+      trailing={<SwitchTrack value={value} />}
       {...props}
     />
   );

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { getAdapters, type PermissionState, type Unsubscribe } from '../../adapters';
 import { getJson, sendJson } from '../../api/client';
@@ -5,14 +6,13 @@ import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { socket } from '../../api/socket';
 import type { Schemas } from '../../api/types';
-import { registerSessionCleanup, useSessionStore } from '../../stores/session';
+import { createUserStore } from '../../stores/createUserStore';
+import { useSessionStore } from '../../stores/session';
 import { showToast } from '../../ui';
 import { getTypeInfo } from './notificationTypes';
 
-/** The token that the server holds for this session. */
-let registeredToken: string | undefined;
-
-registerSessionCleanup(() => (registeredToken = undefined));
+/** The token that the server holds for this session. Stored, since pushes continue across restarts. */
+const registrationStore = createUserStore<{ token?: string }>('deviceToken', AsyncStorage, {});
 
 function isPushEnabled(): boolean {
   return queryClient.getQueryData<Schemas['Config']>(queryKeys.config)?.pushEnabled ?? false;
@@ -21,11 +21,12 @@ function isPushEnabled(): boolean {
 async function sendDeviceToken(): Promise<void> {
   const { notifications } = getAdapters();
   if (!isPushEnabled() || (await notifications.getPermission()) !== 'granted') return;
-  const deviceToken = await notifications.getDeviceToken();
-  if (!deviceToken || deviceToken.token === registeredToken) return;
   const sessionToken = useSessionStore.getState().token;
+  const deviceToken = await notifications.getDeviceToken();
+  if (!deviceToken || deviceToken.token === registrationStore.getState().token) return;
   await sendJson('put', '/me/device-token', deviceToken);
-  if (useSessionStore.getState().token === sessionToken) registeredToken = deviceToken.token;
+  if (useSessionStore.getState().token === sessionToken)
+    await registrationStore.setState({ token: deviceToken.token });
 }
 
 /** Never rejects: the next connection tries again, and socket alerts cover the time between. */
@@ -55,19 +56,21 @@ async function isAlertEnabled(type: Schemas['NotificationType']): Promise<boolea
 /** Shows a notification from the socket, unless a push will show it. */
 async function presentNotification(notification: Schemas['Notification']): Promise<void> {
   const { notifications } = getAdapters();
-  const { type, title, body, bookingId, paymentId } = notification;
+  const { type, title, body, bookingId, subscriptionId } = notification;
   const sessionToken = useSessionStore.getState().token;
   const isPermitted = (await notifications.getPermission()) === 'granted';
-  if ((isPermitted && registeredToken) || !(await isAlertEnabled(type))) return;
+  const isPushed = isPermitted && isPushEnabled() && registrationStore.getState().token;
+  if (isPushed || !(await isAlertEnabled(type))) return;
   if (useSessionStore.getState().token !== sessionToken) return;
 
   if (isPermitted)
-    await notifications.showAlert({ title, body, data: { type, bookingId, paymentId } });
-  else showToast(`${title}: ${body}`, 'info');
+    await notifications.showAlert({ title, body, data: { type, bookingId, subscriptionId } });
+  else showToast(`${title} · ${body}`, 'info');
 }
 
 /** Runs for one session. */
 export function startAlertDelivery(): Unsubscribe {
+  void registrationStore.persist.rehydrate();
   const unsubscribes = [
     socket.subscribe('notification:new', (notification) => void presentNotification(notification)),
     socket.subscribe('connected', () => void registerDeviceToken()),

@@ -1,0 +1,111 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, TextInput } from 'react-native';
+import { colors, radii, sizes, spacing, textStyles } from '../../theme';
+import { BottomSheet, Chip, FieldError, IconButton, PhotoPicker, Row } from '../../ui';
+import { useDraftStore } from './drafts';
+import { sendMessage } from './outbox';
+
+const MAX_MESSAGE_CHARACTERS = 1000;
+// Four lines at 200% text size, which still fit above the keyboard of a 640 dp screen.
+const MAX_INPUT_HEIGHT = 202;
+
+interface ComposerProps {
+  bookingId: string;
+  quickReplies: string[];
+}
+
+export function Composer({ bookingId, quickReplies }: ComposerProps): ReactElement {
+  const draft = useDraftStore((drafts) => drafts[bookingId] ?? '');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const text = draft.trim();
+  const isTooLong = Array.from(text).length > MAX_MESSAGE_CHARACTERS;
+
+  const setDraft = (value: string): void => useDraftStore.setState({ [bookingId]: value });
+  const sendDraft = (): void => {
+    sendMessage(bookingId, { text });
+    setDraft('');
+  };
+
+  return (
+    <>
+      {draft === '' && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+          style={styles.quickReplies}
+          contentContainerStyle={styles.quickReplyRow}
+        >
+          {quickReplies.map((reply) => (
+            <Chip
+              key={reply}
+              label={reply}
+              onPress={() => sendMessage(bookingId, { text: reply })}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <FieldError message={isTooLong ? 'A message can have up to 1,000 characters.' : undefined} />
+      <Row gap="sm" align="flex-end">
+        <IconButton
+          icon="camera-outline"
+          label="Add a photo"
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <TextInput
+          aria-label="Message"
+          placeholder="Message"
+          multiline
+          value={draft}
+          onChangeText={setDraft}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accentText}
+          keyboardAppearance="dark"
+          style={styles.input}
+        />
+        <IconButton
+          variant="accent"
+          icon="arrow-up"
+          label="Send"
+          disabled={text === '' || isTooLong}
+          onPress={sendDraft}
+        />
+      </Row>
+      <BottomSheet
+        visible={isPickerOpen}
+        title="Send a photo"
+        onClose={() => setIsPickerOpen(false)}
+      >
+        <PhotoPicker
+          onPick={(photoUri) => {
+            setIsPickerOpen(false);
+            sendMessage(bookingId, { photoUri });
+          }}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  quickReplies: { flexGrow: 0, marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
+  quickReplyRow: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  input: {
+    ...textStyles.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.input,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,7 @@
+import { create } from 'zustand';
+import { registerSessionCleanup } from '../../stores/session';
+
+/** Typed text by booking id, so that leaving the chat for the map loses nothing. */
+export const useDraftStore = create<Record<string, string | undefined>>(() => ({}));
+
+registerSessionCleanup(() => useDraftStore.setState({}, true));
