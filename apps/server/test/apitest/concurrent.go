@@ -3,6 +3,8 @@ package apitest
 import (
 	"encoding/json"
 	"net/http"
+	"runtime"
+	"slices"
 	"sync"
 
 	"github.com/stretchr/testify/require"
@@ -18,6 +20,10 @@ func SendConcurrently(count int, send func(index int) *Response) []*Response {
 		group.Go(func() { responses[index] = send(index) })
 	}
 	group.Wait()
+	// A send that failed the test ended only its own goroutine, and left no response.
+	if slices.Contains(responses, nil) {
+		runtime.Goexit()
+	}
 	return responses
 }
 
