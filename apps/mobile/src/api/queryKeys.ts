@@ -26,6 +26,5 @@ export const queryKeys = {
   earnings: ['driver', 'earnings'],
   /** Quotes, searches and routes, which are never stored for offline use. */
   lookup: (path: string, params: unknown): unknown[] => ['lookup', path, params],
-  paymentRequest: ['paymentRequest'],
   photoUpload: ['photoUpload'],
 } as const;

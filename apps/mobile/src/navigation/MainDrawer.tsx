@@ -1,5 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
+import { SavedCardsScreen } from '../features/cards/SavedCardsScreen';
 import { HelpScreen } from '../features/help/HelpScreen';
 import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
 import { SavedPlacesScreen } from '../features/places/SavedPlacesScreen';
@@ -9,7 +10,6 @@ import { colors } from '../theme';
 import { DrawerContent } from './DrawerContent';
 import { MainTabs } from './MainTabs';
 import type { DrawerRoutes } from './routes';
-import { UnbuiltScreen } from './UnbuiltScreen';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
@@ -30,7 +30,7 @@ export function MainDrawer(): ReactElement {
         <>
           <Drawer.Screen name="Subscriptions" component={SubscriptionsScreen} />
           <Drawer.Screen name="SavedPlaces" component={SavedPlacesScreen} />
-          <Drawer.Screen name="SavedCards" component={UnbuiltScreen} />
+          <Drawer.Screen name="SavedCards" component={SavedCardsScreen} />
         </>
       )}
       <Drawer.Screen name="Notifications" component={NotificationsScreen} />

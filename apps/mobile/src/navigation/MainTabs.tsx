@@ -6,11 +6,11 @@ import { DriverHomeScreen } from '../features/driver/DriverHomeScreen';
 import { EarningsScreen } from '../features/driver/EarningsScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { WalletScreen } from '../features/wallet/WalletScreen';
 import { useUser } from '../stores/session';
 import { colors, textStyles } from '../theme';
 import { Icon } from '../ui';
 import type { TabRoutes } from './routes';
-import { UnbuiltScreen } from './UnbuiltScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -48,7 +48,7 @@ export function MainTabs(): ReactElement {
         <>
           <Tab.Screen name="Home" component={HomeScreen} />
           <Tab.Screen name="Bookings" component={BookingsScreen} />
-          <Tab.Screen name="Wallet" component={UnbuiltScreen} />
+          <Tab.Screen name="Wallet" component={WalletScreen} />
         </>
       ) : (
         <>

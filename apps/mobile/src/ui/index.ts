@@ -11,6 +11,7 @@ export * from './DateTimeField';
 export * from './DiscardGuard';
 export * from './EmptyState';
 export * from './ErrorBoundary';
+export * from './Footnote';
 export * from './FormTextField';
 export * from './Glow';
 export * from './Header';

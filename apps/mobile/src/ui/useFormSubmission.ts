@@ -17,6 +17,7 @@ export interface FormSubmission {
   isPending: boolean;
   /** A failure that belongs to no field. */
   error: unknown;
+  clearError: () => void;
   /** Nothing is being sent or has been accepted, so leaving would lose the input. */
   isUnsent: boolean;
 }
@@ -47,6 +48,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     },
     isPending: mutation.isPending,
     error: getErrorField(mutation.error) ? null : mutation.error,
+    clearError: mutation.reset,
     isUnsent: !mutation.isPending && !mutation.isSuccess,
   };
 }

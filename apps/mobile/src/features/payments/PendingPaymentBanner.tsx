@@ -8,9 +8,10 @@ import { isPaymentPending, useTrackedPayment } from './queries';
 export function PendingPaymentBanner(): ReactElement | null {
   const navigation = useNavigation();
   const payment = useTrackedPayment();
-  if (!payment || payment.status === 'succeeded') return null;
+  if (!payment) return null;
 
   const isPending = isPaymentPending(payment);
+  if (!isPending && payment.status !== 'failed') return null;
   const outcome = isPending ? 'is waiting for your approval' : 'didn’t go through';
   return (
     <Banner

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useIsOnline } from '../../stores/connection';
+import { Button, ErrorBanner, OfflineBanner } from '../../ui';
+import { PendingPaymentBanner } from './PendingPaymentBanner';
+import { isPaymentPending, useTrackedPayment } from './queries';
+import { useIsSendingPayment } from './sendPayment';
+import type { PaymentForm } from './usePaymentForm';
+
+interface PaymentFooterProps {
+  payment: PaymentForm;
+  label: string;
+  disabled?: boolean;
+  /** Replaces the submission's error. */
+  notice?: ReactNode;
+}
+
+/** The pay button, with the reason whenever it is disabled. Only one payment is open at a time. */
+export function PaymentFooter({
+  payment,
+  label,
+  disabled,
+  notice,
+}: PaymentFooterProps): ReactElement {
+  const isOnline = useIsOnline();
+  const isSending = useIsSendingPayment() || payment.isPending;
+  const trackedPayment = useTrackedPayment();
+  const hasOpenPayment = trackedPayment !== undefined && isPaymentPending(trackedPayment);
+  return (
+    <>
+      <OfflineBanner
+        message={
+          isSending
+            ? 'Connection lost. We’ll keep trying, and you can only be charged once.'
+            : 'You need a connection to pay.'
+        }
+      />
+      {hasOpenPayment && <PendingPaymentBanner />}
+      {isOnline && !isSending && (notice ?? <ErrorBanner error={payment.error} />)}
+      <Button
+        label={label}
+        loading={isSending}
+        disabled={!isSending && (disabled || !isOnline || hasOpenPayment || !payment.option)}
+        onPress={payment.submit}
+      />
+    </>
+  );
+}

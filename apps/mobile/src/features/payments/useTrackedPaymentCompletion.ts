@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { getAdapters } from '../../adapters';
+import { sendJson } from '../../api/client';
+import { getErrorMessage } from '../../api/errorMessages';
+import { queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
+import type { Schemas } from '../../api/types';
+import { formatAmount } from '../../lib/money';
+import { showToast } from '../../ui';
+import { finishCheckout, isCurrentRoute, openPaidBooking } from './paymentNavigation';
+import { untrackPayment, usePaymentStore, type PaymentRequest } from './paymentStore';
+import { useTrackedPayment } from './queries';
+
+async function resumeSubscription(subscriptionId: string): Promise<void> {
+  try {
+    await sendJson('post', `/subscriptions/${subscriptionId}/resume`);
+    showToast('Your subscription is active again.');
+  } catch (error) {
+    showToast(`Your subscription is still paused. ${getErrorMessage(error)}`, 'error');
+  }
+  await queryClient.invalidateQueries({ queryKey: queryKeys.subscriptions });
+}
+
+function completePayment(payment: Schemas['Payment'], request: PaymentRequest): void {
+  untrackPayment(payment.id);
+  for (const queryKey of [queryKeys.wallet, queryKeys.cards])
+    void queryClient.invalidateQueries({ queryKey });
+
+  if (request.path === '/checkouts') {
+    const isInBookingFlow = isCurrentRoute(
+      'PaymentProgress',
+      'Checkout',
+      'DriverSelect',
+      'ServiceForm',
+    );
+    if (payment.bookingId && isInBookingFlow) openPaidBooking(payment.bookingId);
+    finishCheckout(request.body.service);
+    showToast('Payment received. Your booking is in.');
+    return;
+  }
+  getAdapters().system.playHaptic('success');
+  if (!isCurrentRoute('PaymentProgress'))
+    showToast(`${formatAmount(payment.amountGhs)} was added to your wallet.`);
+  if (request.resumeSubscriptionId) void resumeSubscription(request.resumeSubscriptionId);
+}
+
+/** Acts on the tracked payment's success, whichever screen is open. */
+export function useTrackedPaymentCompletion(): void {
+  const payment = useTrackedPayment();
+  const request = usePaymentStore((state) => state.trackedPayment?.request);
+  useEffect(() => {
+    // A booking that nobody accepted may have been refunded while the app was closed.
+    const isPaid = payment?.status === 'succeeded' || payment?.status === 'refunded';
+    if (payment && request && isPaid) completePayment(payment, request);
+  }, [payment, request]);
+}
