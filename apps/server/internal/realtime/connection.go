@@ -71,26 +71,21 @@ func (b *Broker) upgradeRequest(writer http.ResponseWriter, request *http.Reques
 	return connection, nil
 }
 
-// serveConnection runs the one reader and the one writer that gorilla/websocket allows.
+// serveConnection runs the one reader and the one writer that gorilla/websocket allows, until socket is closed.
 func serveConnection(connection *websocket.Conn, socket *Socket, handleFrame FrameHandler) {
-	var workers sync.WaitGroup
-	for _, transfer := range []func(){
-		func() { readFrames(connection, socket, handleFrame) },
-		func() { writeFrames(connection, socket) },
-	} {
-		workers.Go(func() {
-			transfer()
-			socket.close(closeDisconnected)
-		})
-	}
-
-	<-socket.lifetime.Done()
-	reason := context.Cause(socket.lifetime).(*closeReason)
-	// Both calls fail only if the connection is already lost. Close also unblocks the reader and the writer.
-	_ = connection.WriteControl(websocket.CloseMessage,
-		websocket.FormatCloseMessage(reason.code, reason.text), time.Now().Add(closeTimeout))
-	_ = connection.Close()
-	workers.Wait()
+	context.AfterFunc(socket.lifetime, func() {
+		reason := context.Cause(socket.lifetime).(*closeReason)
+		// Both calls fail only if the connection is already lost. Close also unblocks the reader and the writer.
+		_ = connection.WriteControl(websocket.CloseMessage,
+			websocket.FormatCloseMessage(reason.code, reason.text), time.Now().Add(closeTimeout))
+		_ = connection.Close()
+	})
+	go func() {
+		writeFrames(connection, socket)
+		socket.close(closeDisconnected)
+	}()
+	readFrames(connection, socket, handleFrame)
+	socket.close(closeDisconnected)
 }
 
 func readFrames(connection *websocket.Conn, socket *Socket, handleFrame FrameHandler) {
@@ -99,8 +94,11 @@ func readFrames(connection *websocket.Conn, socket *Socket, handleFrame FrameHan
 	connection.SetPongHandler(extendDeadline)
 	for extendDeadline("") == nil {
 		_, frame, err := connection.ReadMessage()
-		if err != nil || socket.isClosed() {
+		if err != nil {
 			return
+		}
+		if socket.isClosed() {
+			continue
 		}
 		reply, err := json.Marshal(handleFrame(socket, frame))
 		if err != nil {
