@@ -115,6 +115,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // bench/ has its own package.json, which the root's `npm ci` does not install.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // jest.mock factories run before imports, so they load modules with require.
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },

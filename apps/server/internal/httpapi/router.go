@@ -52,7 +52,7 @@ func NewRouter(handlers *Handlers, logger *slog.Logger, requestDuration *prometh
 
 	// Operations that read or write the raw connection register on authenticated, without validation.
 	authenticated := router.Group("", authenticateRequests(handlers.Accounts, operations), limitRequestRate(handlers.Config))
-	authenticated.GET("/ws", limitDuration(requestTimeout), sockets.openSocket)
+	authenticated.GET("/ws", sockets.openSocket)
 	authenticated.POST("/media", limitBodySize(maxUploadBytes), handlers.uploadMedia)
 	authenticated.GET("/media/:id", limitDuration(requestTimeout), handlers.downloadMedia)
 	authenticated.POST("/webhooks/payments",

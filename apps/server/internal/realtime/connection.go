@@ -3,6 +3,7 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"net/http"
 	"sync"
 	"time"
@@ -60,8 +61,10 @@ func (b *Broker) OpenSocket(
 }
 
 func (b *Broker) upgradeRequest(writer http.ResponseWriter, request *http.Request, socket *Socket) (*websocket.Conn, error) {
+	ctx, cancel := context.WithTimeout(request.Context(), databaseTimeout)
+	defer cancel()
 	// A revocation between authentication and registration found no socket to close.
-	if err := b.closeIfRevoked(request.Context(), []*Socket{socket}); err != nil {
+	if err := b.closeIfRevoked(ctx, []*Socket{socket}); err != nil {
 		return nil, err
 	}
 	connection, err := upgrader.Upgrade(writer, request, nil)
@@ -74,7 +77,7 @@ func (b *Broker) upgradeRequest(writer http.ResponseWriter, request *http.Reques
 // serveConnection runs the one reader and the one writer that gorilla/websocket allows, until socket is closed.
 func serveConnection(connection *websocket.Conn, socket *Socket, handleFrame FrameHandler) {
 	context.AfterFunc(socket.lifetime, func() {
-		reason := context.Cause(socket.lifetime).(*closeReason)
+		reason, _ := errors.AsType[*closeReason](context.Cause(socket.lifetime))
 		// Both calls fail only if the connection is already lost. Close also unblocks the reader and the writer.
 		_ = connection.WriteControl(websocket.CloseMessage,
 			websocket.FormatCloseMessage(reason.code, reason.text), time.Now().Add(closeTimeout))
