@@ -42,8 +42,7 @@ func (s *Service) AdvanceBooking(
 }
 
 func (s *Service) applyStatusRequest(tx *database.Tx, booking *Booking, request openapi.StatusRequest) error {
-	if request.Status == booking.Status && (booking.Status == openapi.BookingStatusCompleted ||
-		booking.AssignedAt != nil && booking.EndedAt == nil) {
+	if request.Status == booking.Status && isDriverStage(request.Status) {
 		return nil
 	}
 	if nextStage, isOpen := GetNextStage(booking.Status); !isOpen || request.Status != nextStage {

@@ -23,6 +23,10 @@ func GetNextStage(current openapi.BookingStatus) (openapi.BookingStatus, bool) {
 	return stages[index+1], true
 }
 
+func isDriverStage(status openapi.BookingStatus) bool {
+	return slices.Contains(stages[1:], status)
+}
+
 func (b Booking) isCancellable() bool {
 	return b.Status == openapi.BookingStatusPending || b.Status == openapi.BookingStatusAssigned
 }

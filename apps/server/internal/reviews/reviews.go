@@ -81,12 +81,11 @@ func (s *Service) writeReview(
 		if err := write(tx, *booking.DriverID); err != nil {
 			return err
 		}
-		return RecalculateRating(tx, *booking.DriverID)
+		return recalculateRating(tx, *booking.DriverID)
 	})
 }
 
-// RecalculateRating sets the rating of a locked driver from their reviews, of which there must be at least one.
-func RecalculateRating(tx *database.Tx, driverID uuid.UUID) error {
+func recalculateRating(tx *database.Tx, driverID uuid.UUID) error {
 	return tx.Exec(`
 		UPDATE drivers SET (rating_avg, rating_count) = (SELECT avg(stars), count(*) FROM reviews WHERE driver_id = user_id)
 		WHERE user_id = ?`, driverID).Error

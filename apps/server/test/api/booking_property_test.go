@@ -62,6 +62,7 @@ func TestBookingState_InvariantsHoldForAnyActionSequence(t *testing.T) {
 			f.AdvanceClock(2 * time.Hour)
 			require.NotContains(t, allBookingStatuses[:3], f.getBooking().Status, "the booking is stranded")
 			require.Empty(t, f.Log.GetErrors())
+			apitest.RequireMoneyInvariants(t, f.DB)
 		})
 	}
 }
