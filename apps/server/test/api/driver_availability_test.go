@@ -99,25 +99,21 @@ func TestListAvailableDrivers_RoundsPositionOfOfflineDriver(t *testing.T) {
 	assert.Equal(t, available[0].DistanceMeters, available[1].DistanceMeters)
 }
 
-func postPositionAt(driver *apitest.Client, lat float64, at time.Time) *apitest.Response {
-	return driver.Post("/driver/locations", apitest.Object{"lat": lat, "lng": apitest.Osu.Lng, "at": at})
-}
-
 func TestStorePosition_FutureTimestampDoesNotBlockLaterPositions(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	driver := server.CreateDriver()
-	postPositionAt(driver, getLatNorthOfOsu(2), apitest.StartTime.AddDate(1, 0, 0)).RequireSuccess()
+	driver.ReportLocationAt(apitest.NearOsu, apitest.StartTime.AddDate(1, 0, 0)).RequireSuccess()
 	server.Clock.Advance(10 * time.Second)
 
-	postPositionAt(driver, getLatNorthOfOsu(3), server.Clock.Now()).RequireSuccess()
+	driver.ReportLocation(apitest.Osu).RequireSuccess()
 
-	assert.Equal(t, 3000, listDriversNearOsu(t, server, false)[0].DistanceMeters)
+	assert.Zero(t, listDriversNearOsu(t, server, false)[0].DistanceMeters)
 }
 
 func TestStorePosition_RefusesUnverifiedDriver(t *testing.T) {
 	t.Parallel()
 	driver := apitest.StartServer(t).CreateDriver(apitest.Object{"verified": false})
 
-	postPositionAt(driver, apitest.Osu.Lat, apitest.StartTime).RequireError(openapi.ErrorCodeDriverNotVerified)
+	driver.ReportLocation(apitest.Osu).RequireError(openapi.ErrorCodeDriverNotVerified)
 }
