@@ -75,10 +75,18 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID, password 
 	return nil
 }
 
-// lockAccount keeps the lock order: generating a pickup locks the subscription before the user.
+// lockAccount locks the rows that Rules change in the documented order, in which the user comes after them.
 func lockAccount(tx *database.Tx, userID uuid.UUID) error {
-	if err := tx.Exec(`SELECT FROM subscriptions WHERE customer_id = ? FOR UPDATE`, userID).Error; err != nil {
-		return err
+	for _, rows := range []string{
+		"subscriptions WHERE customer_id = ?",
+		"problem_reports WHERE customer_id = ?",
+		"bookings WHERE customer_id = ?",
+		"drivers WHERE user_id = ?",
+		"payments WHERE user_id = ?",
+	} {
+		if err := tx.Exec("SELECT FROM "+rows+" FOR NO KEY UPDATE", userID).Error; err != nil {
+			return err
+		}
 	}
 	_, err := accounts.LockUser(tx, userID)
 	return err

@@ -70,7 +70,7 @@ func TestServer_IgnoresForwardedAddressFromUntrustedPeer(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	email := server.SignUpCustomer().User.Email
-	failSignIns(server, email, 10)
+	exhaustSignInAttempts(server, email)
 
 	response := server.NewAnonymousClient().WithHeader("X-Forwarded-For", "203.0.113.7").
 		Post("/auth/sign-in", apitest.Object{"email": email, "password": apitest.Password})
@@ -82,7 +82,7 @@ func TestServer_UsesForwardedAddressFromTrustedProxy(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t, func(settings *config.Config, _ *app.Dependencies) { settings.TrustedProxies = []string{"127.0.0.1"} })
 	email := server.SignUpCustomer().User.Email
-	failSignIns(server, email, 10)
+	exhaustSignInAttempts(server, email)
 
 	response := server.NewAnonymousClient().WithHeader("X-Forwarded-For", "203.0.113.7").
 		Post("/auth/sign-in", apitest.Object{"email": email, "password": apitest.Password})

@@ -11,8 +11,8 @@ import (
 	"soako/test/apitest"
 )
 
-func failSignIns(server *apitest.Server, email string, count int) {
-	for range count {
+func exhaustSignInAttempts(server *apitest.Server, email string) {
+	for range 10 {
 		server.SignIn(email, "wrong password").RequireError(openapi.ErrorCodeCredentialsInvalid)
 	}
 }
@@ -53,7 +53,7 @@ func TestSignIn_LimitsFailedAttemptsAcrossReplicas(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	email := server.SignUpCustomer().User.Email
-	failSignIns(server, email, 10)
+	exhaustSignInAttempts(server, email)
 
 	response := server.StartReplica().SignIn(email, apitest.Password)
 
@@ -65,7 +65,7 @@ func TestSignIn_AllowsAttemptsAfterTheLimitWindow(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	email := server.SignUpCustomer().User.Email
-	failSignIns(server, email, 10)
+	exhaustSignInAttempts(server, email)
 
 	server.Clock.Advance(15 * time.Minute)
 
@@ -85,7 +85,7 @@ func TestSignIn_DoesNotLimitSuccessfulAttempts(t *testing.T) {
 func TestSignIn_DoesNotLimitOtherAccountsAtTheSameAddress(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	failSignIns(server, "nobody@example.com", 10)
+	exhaustSignInAttempts(server, "nobody@example.com")
 
 	server.SignIn(server.SignUpCustomer().User.Email, apitest.Password).RequireSuccess()
 }
