@@ -86,3 +86,9 @@ CREATE TABLE tracking_states (
     eta_minutes      integer NOT NULL,
     is_nearby_sent   boolean NOT NULL DEFAULT false
 );
+
+-- A running replica renews its row and deletes it at shutdown, so an expired row means a crash.
+CREATE TABLE replicas (
+    id         uuid PRIMARY KEY,
+    expires_at timestamptz NOT NULL
+);

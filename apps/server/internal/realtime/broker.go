@@ -5,6 +5,7 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"log/slog"
 	"sync"
 
@@ -51,10 +52,11 @@ const (
 
 // Broker holds this replica's sockets and exchanges events with the other replicas.
 type Broker struct {
-	db       *gorm.DB
-	logger   *slog.Logger
-	registry *registry
-	notifier *notifier
+	db        *gorm.DB
+	replicaID string
+	logger    *slog.Logger
+	registry  *registry
+	notifier  *notifier
 
 	stop    context.CancelFunc
 	workers sync.WaitGroup
@@ -69,9 +71,14 @@ func StartBroker(ctx context.Context, db *gorm.DB, databaseURL string, logger *s
 		return nil, err
 	}
 
+	broker := &Broker{db: db, replicaID: replicaID, logger: logger, registry: registry, notifier: newNotifier(db, replicaID, logger)}
+	if err := broker.sendHeartbeat(ctx); err != nil {
+		return nil, errors.Join(err, connection.Close(ctx))
+	}
+
 	// Requests that finish during shutdown still publish, so only Close stops the workers.
-	ctx, stop := context.WithCancel(context.WithoutCancel(ctx))
-	broker := &Broker{db: db, logger: logger, registry: registry, notifier: newNotifier(db, replicaID, logger), stop: stop}
+	ctx, broker.stop = context.WithCancel(context.WithoutCancel(ctx))
+	broker.workers.Go(func() { broker.runHeartbeats(ctx) })
 	broker.workers.Go(func() { listener.run(ctx, connection) })
 	broker.workers.Go(func() { broker.notifier.run(ctx) })
 	return broker, nil
@@ -82,6 +89,7 @@ func (b *Broker) Close() error {
 	b.registry.shutDown()
 	b.stop()
 	b.workers.Wait()
+	b.deregisterReplica()
 	return nil
 }
 

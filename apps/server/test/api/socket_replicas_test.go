@@ -106,6 +106,26 @@ func TestFailedNotify_DisconnectsTheOtherReplicasClients(t *testing.T) {
 	require.Equal(t, websocket.CloseServiceRestart, actualCode)
 }
 
+func TestCrashedReplica_DisconnectsTheOtherReplicasClients(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	socket := server.SignUpCustomer().OpenSocket()
+
+	server.ExecuteSQL(`INSERT INTO replicas (id, expires_at) VALUES (gen_random_uuid(), now())`)
+
+	actualCode, _ := socket.WaitForClose()
+	require.Equal(t, websocket.CloseServiceRestart, actualCode)
+}
+
+func TestStoppedReplica_IsNotTakenForCrashed(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+
+	require.NoError(t, server.StartReplica().App.Services.Broker.Close())
+
+	require.Equal(t, 1, apitest.QueryValue[int](server, `SELECT count(*) FROM replicas`))
+}
+
 func publishMessage(server *apitest.Server, recipient *apitest.Client, message openapi.Message) {
 	server.App.Services.Broker.Publish(realtime.Event{
 		Name: realtime.EventMessageNew, Data: message, UserIDs: []uuid.UUID{recipient.User.ID},
