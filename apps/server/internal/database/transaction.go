@@ -28,9 +28,17 @@ func (tx *Tx) AfterCommit(callback func()) {
 // RunInTransaction commits if operation returns nil, and rolls back otherwise.
 // operation must query through tx alone: taking a second connection can exhaust the pool.
 func RunInTransaction(ctx context.Context, db *gorm.DB, operation func(tx *Tx) error) error {
+	// Only the deadline of ctx applies to COMMIT. Cancelled, it could succeed unseen, and the callbacks would not run.
+	commitContext := context.WithoutCancel(ctx)
+	if deadline, ok := ctx.Deadline(); ok {
+		var cancel context.CancelFunc
+		commitContext, cancel = context.WithDeadline(commitContext, deadline)
+		defer cancel()
+	}
+
 	var tx Tx
-	err := db.WithContext(ctx).Transaction(func(session *gorm.DB) error {
-		tx.DB = session
+	err := db.WithContext(commitContext).Transaction(func(session *gorm.DB) error {
+		tx.DB = session.WithContext(ctx)
 		return operation(&tx)
 	})
 	if err != nil {

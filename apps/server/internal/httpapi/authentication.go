@@ -1,8 +1,10 @@
 package httpapi
 
 import (
+	"context"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/gorilla/websocket"
@@ -10,13 +12,18 @@ import (
 	"soako/internal/accounts"
 )
 
+// Authentication precedes limitDuration, and is the first to wait when PostgreSQL hangs.
+const authenticationTimeout = 10 * time.Second
+
 // authenticateRequests requires a session for every operation that does not declare `security: []`.
 func authenticateRequests(service *accounts.Service, operations operationIndex) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		if security := operations.getRoute(c).Operation.Security; security != nil && len(*security) == 0 {
 			return
 		}
-		caller, err := service.AuthenticateToken(c.Request.Context(), getBearerToken(c.Request))
+		ctx, cancel := context.WithTimeout(c.Request.Context(), authenticationTimeout)
+		defer cancel()
+		caller, err := service.AuthenticateToken(ctx, getBearerToken(c.Request))
 		if err != nil {
 			abortWithError(c, err)
 			return

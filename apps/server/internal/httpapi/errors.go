@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 
 	"soako/internal/apperror"
+	"soako/internal/database"
 	"soako/internal/openapi"
 )
 
@@ -65,7 +66,7 @@ func describeError(err error) openapi.ErrorBody {
 	if isUnstorableText(err) {
 		return openapi.ErrorBody{Code: openapi.ErrorCodeInvalidRequest, Message: "text holds a NUL byte or invalid UTF-8"}
 	}
-	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok || errors.Is(err, context.DeadlineExceeded) {
+	if database.IsUnavailable(err) || errors.Is(err, context.DeadlineExceeded) {
 		return openapi.ErrorBody{Code: openapi.ErrorCodeServiceUnavailable, Message: "a dependency did not answer"}
 	}
 	return openapi.ErrorBody{Code: openapi.ErrorCodeInternal, Message: "the server failed; its log has the cause"}

@@ -115,16 +115,3 @@ func queryValue[T any](d *deployment, query string, args ...any) T {
 	require.NoError(d.t, d.db.Raw(query, args...).Scan(&value).Error)
 	return value
 }
-
-// blockStatement takes a lock with lockSQL, calls trigger and returns once a statement waits for that lock.
-func (d *deployment) blockStatement(trigger func(), lockSQL string, args ...any) (releaseLock func()) {
-	tx := d.db.WithContext(d.t.Context()).Begin()
-	var holderID int
-	require.NoError(d.t, tx.Raw(`SELECT pg_backend_pid()`).Scan(&holderID).Error)
-	require.NoError(d.t, tx.Exec(lockSQL, args...).Error)
-	trigger()
-	d.waitUntil("a statement waited for the lock", func() bool {
-		return queryValue[bool](d, `SELECT EXISTS (SELECT FROM pg_stat_activity WHERE ? = ANY (pg_blocking_pids(pid)))`, holderID)
-	})
-	return func() { tx.Rollback() }
-}

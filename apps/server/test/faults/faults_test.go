@@ -12,6 +12,7 @@ import (
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 
+	"soako/internal/database/databasetest"
 	"soako/internal/openapi"
 	"soako/internal/payments"
 	"soako/internal/realtime"
@@ -40,12 +41,12 @@ func (d *deployment) killReplica(p *probe, replicaIndex int) {
 	releaseResponses := d.providers.gatewayDelay.holdResponses()
 	paymentID, checkoutResult := p.startHeldCheckout()
 	messageResult := make(chan struct{})
-	releaseLock := d.blockStatement(func() {
-		d.workers.Go(func() {
-			defer close(messageResult)
-			p.customer.sendMessage(p.assignedID)
-		})
-	}, `SELECT FROM bookings WHERE id = ? FOR UPDATE`, p.assignedID)
+	lock := databasetest.HoldLock(d.t, d.db, `SELECT FROM bookings WHERE id = ? FOR UPDATE`, p.assignedID)
+	d.workers.Go(func() {
+		defer close(messageResult)
+		p.customer.sendMessage(p.assignedID)
+	})
+	lock.WaitForBlockedBackend()
 
 	d.replicas[replicaIndex].Store(nil)
 	replica.Kill()
@@ -53,7 +54,7 @@ func (d *deployment) killReplica(p *probe, replicaIndex int) {
 	require.Equal(d.t, -1, replica.GetExitCode())
 	require.Equal(d.t, "initiated", queryValue[string](d, `SELECT status FROM payments WHERE id = ?`, paymentID))
 	releaseResponses()
-	releaseLock()
+	lock.Release()
 	d.waitUntil("the killed replica's message committed", func() bool {
 		return queryValue[bool](d, `SELECT EXISTS (SELECT FROM messages WHERE booking_id = ?)`, p.assignedID)
 	})
@@ -117,11 +118,12 @@ func (p *probe) startHeldCheckout() (paymentID uuid.UUID, result <-chan openapi.
 func (d *deployment) restartPostgres(mode string) {
 	const startTimeSQL, minRefusalCount = `SELECT pg_postmaster_start_time()`, 100
 	previousStartTime := queryValue[time.Time](d, startTimeSQL)
-	releaseLock := d.blockStatement(func() {}, `LOCK TABLE notifications IN SHARE MODE`)
+	lock := databasetest.HoldLock(d.t, d.db, `LOCK TABLE notifications IN SHARE MODE`)
+	lock.WaitForBlockedBackend()
 	previousRefusalCount := d.unavailableCount.Load()
 
 	d.cluster.stop(mode)
-	releaseLock()
+	lock.Release()
 	d.waitUntil("the replicas answered 503", func() bool { return d.unavailableCount.Load() >= previousRefusalCount+minRefusalCount })
 	d.cluster.start()
 
