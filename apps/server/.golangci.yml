@@ -1,6 +1,6 @@
 version: '2'
 run:
-  build-tags: [geodata, s3]
+  build-tags: [faults, geodata, s3]
 linters:
   enable:
     - bodyclose

@@ -77,13 +77,11 @@ func limitBodySize(maxBytes int64) gin.HandlerFunc {
 	}
 }
 
-func limitDuration(timeout time.Duration) gin.HandlerFunc {
-	return func(c *gin.Context) {
-		ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
-		defer cancel()
-		c.Request = c.Request.WithContext(ctx)
-		c.Next()
-	}
+func limitDuration(c *gin.Context) {
+	ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
+	defer cancel()
+	c.Request = c.Request.WithContext(ctx)
+	c.Next()
 }
 
 func limitRequestRate(settings config.Config) gin.HandlerFunc {

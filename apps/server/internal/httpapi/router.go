@@ -54,12 +54,12 @@ func NewRouter(handlers *Handlers, logger *slog.Logger, requestDuration *prometh
 	authenticated := router.Group("", authenticateRequests(handlers.Accounts, operations), limitRequestRate(handlers.Config))
 	authenticated.GET("/ws", sockets.openSocket)
 	authenticated.POST("/media", limitBodySize(maxUploadBytes), handlers.uploadMedia)
-	authenticated.GET("/media/:id", limitDuration(requestTimeout), handlers.downloadMedia)
+	authenticated.GET("/media/:id", limitDuration, handlers.downloadMedia)
 	authenticated.POST("/webhooks/payments",
-		limitBodySize(maxJSONBodyBytes), limitDuration(requestTimeout), handlers.receivePaymentWebhook)
+		limitBodySize(maxJSONBodyBytes), limitDuration, handlers.receivePaymentWebhook)
 
 	validated := authenticated.Group("",
-		limitBodySize(maxJSONBodyBytes), limitDuration(requestTimeout), validateRequests(operations),
+		limitBodySize(maxJSONBodyBytes), limitDuration, validateRequests(operations),
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)),
 		// While a panic unwinds, gzip commits an empty 200, so the handlers need a recovery inside it.
 		recoverPanics)
