@@ -87,6 +87,8 @@ export class TestServer {
       stdio: 'pipe',
     });
     await this.advanceClock({ seconds: 10 });
+    // The first request loads the roads, which would outlast a screenshot.
+    await this.sendRequest('GET', '/dev/map/roads?south=5.55&west=-0.19&north=5.56&east=-0.18');
   }
 
   getTime() {

@@ -76,6 +76,8 @@ export const test = base.extend<Fixtures>({
       });
       contexts.push(context);
       await serveAppFiles(context);
+      // Chromium treats a page served from disk as public, and asks before it opens a loopback socket.
+      await context.grantPermissions(['local-network-access']);
       await context.clock.setSystemTime(server.getTime());
       server.clockListeners.push((time) => context.clock.setSystemTime(time));
 
