@@ -3,6 +3,7 @@ export * from './Badge';
 export * from './Banner';
 export * from './BottomSheet';
 export * from './Button';
+export * from './callPhone';
 export * from './Card';
 export * from './Chip';
 export * from './Choice';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { getAdapters } from '../../adapters';
 import type { Schemas } from '../../api/types';
 import { useIsOnline } from '../../stores/connection';
-import { Avatar, Header, IconButton } from '../../ui';
+import { Avatar, callPhone, Header, IconButton } from '../../ui';
 import { isLive, statusLabels } from '../bookings';
 import { describeBooking } from '../services';
 
@@ -25,11 +24,7 @@ export function ChatHeader({ booking, contact }: ChatHeaderProps): ReactElement 
       leading={name ? <Avatar name={name} size={42} /> : undefined}
       trailing={
         phone ? (
-          <IconButton
-            icon="call-outline"
-            label="Call"
-            onPress={() => void getAdapters().system.openUrl(`tel:${phone}`)}
-          />
+          <IconButton icon="call-outline" label="Call" onPress={() => callPhone(phone)} />
         ) : undefined
       }
     />

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { getAdapters } from '../../adapters';
 import type { Schemas } from '../../api/types';
 import { formatAmount } from '../../lib/money';
-import { Card, Column, IconButton, Row, Text } from '../../ui';
+import { callPhone, Card, Column, IconButton, Row, Text } from '../../ui';
 import { isEnded } from '../bookings';
 import { describeBooking } from '../services';
 import { isCashJob } from './stages';
@@ -33,11 +32,7 @@ export function CustomerCard({ job }: { job: Schemas['Booking'] }): ReactElement
           onPress={() => navigation.navigate('Chat', { bookingId: job.id })}
         />
         {phone ? (
-          <IconButton
-            icon="call-outline"
-            label="Call"
-            onPress={() => void getAdapters().system.openUrl(`tel:${phone}`)}
-          />
+          <IconButton icon="call-outline" label="Call" onPress={() => callPhone(phone)} />
         ) : null}
       </Row>
     </Card>

@@ -28,6 +28,7 @@ export function NotificationsScreen(): ReactElement {
       scroll={false}
       header={
         <Header
+          navigationButton="menu"
           title="Notifications"
           subtitle={useLastUpdatedLabel(query)}
           trailing={

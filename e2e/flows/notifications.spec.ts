@@ -1,0 +1,66 @@
+import { arrangeBooking } from '../support/bookings';
+import { expectText, pressButton, readDeviceLog } from '../support/driver';
+import { expect, test } from '../support/fixtures';
+import { PASSWORD, type TestServer } from '../support/TestServer';
+
+const deviceAccess = { notifications: 'granted' as const };
+
+async function listTokenOwners(server: TestServer) {
+  const rows = await server.executeSql(
+    'SELECT user_id FROM device_tokens JOIN sessions ON sessions.id = session_id',
+  );
+  return rows.map((row) => row.user_id);
+}
+
+test('the bell counts a new notification until the inbox is opened', async ({
+  server,
+  openApp,
+}) => {
+  const { customer, driver, booking } = await arrangeBooking(server);
+  const page = await openApp({ user: customer, deviceAccess });
+
+  await driver.advanceBooking(booking.id, 'assigned');
+  await pressButton(page, 'Notifications, 1 unread');
+  await expectText(page, 'Driver assigned');
+  await pressButton(page, 'Open menu');
+  await pressButton(page, 'Home');
+
+  await expect(
+    page.getByRole('button', { name: 'Notifications', exact: true }).first(),
+  ).toBeVisible();
+  expect(await customer.sendRequest('GET', '/notifications')).toMatchObject({ unreadCount: 0 });
+});
+
+test('an inbox row opens its booking', async ({ server, openApp }) => {
+  const { customer } = await arrangeBooking(server, { status: 'assigned' });
+  const page = await openApp({ user: customer, deviceAccess });
+
+  await pressButton(page, 'Notifications, 1 unread');
+  await pressButton(page, /Driver assigned/);
+
+  await expect(page.getByRole('button', { name: 'Details' })).toBeVisible();
+});
+
+test('scenario 16: after another user signs in, the phone gets no alert for the first', async ({
+  server,
+  openApp,
+}) => {
+  const { customer, driver, booking } = await arrangeBooking(server, { status: 'en_route' });
+  const nextUser = await server.createCustomer({ name: 'Esi Appiah' });
+  const page = await openApp({ user: customer, deviceAccess });
+  await expect.poll(() => listTokenOwners(server)).toEqual([customer.id]);
+  await pressButton(page, 'Open menu');
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign in');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(nextUser.session.user.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await pressButton(page, 'Sign in');
+  await expect.poll(() => listTokenOwners(server)).toEqual([nextUser.id]);
+
+  await driver.advanceBooking(booking.id, 'arrived');
+  await pressButton(page, 'Notifications');
+
+  await expectText(page, 'Nothing new yet');
+  expect(await readDeviceLog(page, 'alerts')).toEqual([]);
+});

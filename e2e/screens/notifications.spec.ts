@@ -1,0 +1,34 @@
+import { arrangeBooking } from '../support/bookings';
+import { captureScreen } from '../support/captureScreen';
+import { expectText, pressButton } from '../support/driver';
+import { test } from '../support/fixtures';
+import { captureLoadStates } from '../support/loadStates';
+
+test('a full inbox', async ({ server, openApp }) => {
+  const { customer, driver } = await arrangeBooking(server, { status: 'completed' });
+  await customer.sendRequest('POST', '/notifications/read');
+  await server.advanceClock({ hours: 24 });
+  await driver.reportPosition({ lat: 5.5655, lng: -0.187 });
+  const { id } = await customer.createBooking(driver);
+  await driver.advanceBooking(id, 'assigned');
+  await driver.sendRequest('POST', `/bookings/${id}/abandon`, { reason: 'Vehicle broke down' });
+  const page = await openApp({ user: customer, deviceAccess: { notifications: 'granted' } });
+  await pressButton(page, /^Notifications, \d unread/);
+  await expectText(page, 'Refund issued');
+  await captureScreen(page, 'notifications-inbox-list');
+  await page.context().setOffline(true);
+  await expectText(page, 'Last updated');
+  await captureScreen(page, 'notifications-inbox-offline');
+});
+
+test('an empty inbox with notifications blocked', async ({ server, openApp }) => {
+  const page = await openApp({
+    user: await server.createCustomer(),
+    deviceAccess: { notifications: 'blocked' },
+  });
+  const openInbox = () => page.getByRole('button', { name: 'Notifications' }).first().click();
+  await openInbox();
+  await expectText(page, 'Nothing new yet');
+  await captureScreen(page, 'notifications-inbox-empty');
+  await captureLoadStates(page, 'notifications-inbox', '/notifications', openInbox);
+});

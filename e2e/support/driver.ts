@@ -1,0 +1,36 @@
+import { expect, type Page } from '@playwright/test';
+import { getVisibleText } from './bookings';
+
+/** Options of `openApp` for a driver who has already allowed location, about 1.2 km from the customer. */
+export const DRIVER_PHONE = {
+  deviceAccess: { location: 'granted' as const },
+  permissions: ['geolocation'],
+  geolocation: { latitude: 5.5655, longitude: -0.187 },
+};
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** From Driver Home. */
+export async function openJob(page: Page) {
+  await page.getByRole('button', { name: /GH₵/ }).first().click();
+  await expect(page.getByRole('button', { name: 'Navigate' })).toBeVisible();
+}
+
+export function expectText(page: Page, text: string | RegExp) {
+  return expect(getVisibleText(page, text)).toBeVisible();
+}
+
+export async function takePhoto(page: Page) {
+  await pressButton(page, 'Camera');
+  await pressButton(page, 'Take photo');
+}
+
+/** What the preview recorded in place of a phone's action. */
+export function readDeviceLog(page: Page, name: 'alerts' | 'urls' | 'directions') {
+  return page.evaluate(
+    (key) => JSON.parse(localStorage.getItem(key) ?? '[]'),
+    `preview.log.${name}`,
+  );
+}
