@@ -23,7 +23,7 @@ const EMPTY_STATES = {
   current: {
     vehicle: 'rubbish',
     title: 'Nothing booked right now',
-    message: 'Book a service and follow your driver from here.',
+    message: 'Your next booking will show here.',
   },
   past: {
     vehicle: 'cargo',

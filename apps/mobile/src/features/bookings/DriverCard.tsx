@@ -11,7 +11,9 @@ export function DriverCard({ driver }: { driver: Schemas['BookingDriver'] }): Re
       <Row>
         <Avatar name={driver.name} />
         <Column fill gap="none">
-          <Text variant="bodyStrong">{driver.name}</Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {driver.name}
+          </Text>
           <DriverRating driver={driver} />
         </Column>
         <Column gap="xs" align="flex-end" style={styles.vehicle}>

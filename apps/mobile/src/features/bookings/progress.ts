@@ -1,5 +1,5 @@
 import type { Schemas } from '../../api/types';
-import { formatDateTime } from '../../lib/dates';
+import { formatDateTime, formatDay, formatTime } from '../../lib/dates';
 import { getFirstName } from '../../lib/names';
 import { hasDropPoint, serviceLabels } from '../services';
 import { getStatusTime, statusLabels } from './status';
@@ -34,7 +34,11 @@ function describeOffer(booking: Booking): string {
 }
 
 function describeEnd({ endReason, endNote }: Booking): string {
-  return [endReason && END_MESSAGES[endReason], endNote && `“${endNote}”`].join(' ').trim();
+  return [endReason && END_MESSAGES[endReason], endNote && `“${endNote}”`].join('\n').trim();
+}
+
+function describeSchedule(scheduledFor: string, message: string): Progress {
+  return { headline: formatDay(scheduledFor), message: `${formatTime(scheduledFor)} · ${message}` };
 }
 
 function formatEstimate(minutes: number): string {
@@ -44,18 +48,19 @@ function formatEstimate(minutes: number): string {
 /** The state of a booking in its customer's words. */
 export function describeProgress(booking: Booking, etaMinutes?: number): Progress {
   const name = getDriverFirstName(booking);
-  const scheduledTime = booking.scheduledFor && formatDateTime(booking.scheduledFor);
+  const { scheduledFor } = booking;
   const estimate = etaMinutes === undefined ? undefined : formatEstimate(etaMinutes);
   const statusLabel = statusLabels[booking.status];
 
   switch (booking.status) {
     case 'pending':
-      return { headline: scheduledTime ?? 'Request sent', message: describeOffer(booking) };
+      return scheduledFor
+        ? describeSchedule(scheduledFor, describeOffer(booking))
+        : { headline: 'Request sent', message: describeOffer(booking) };
     case 'assigned':
-      return {
-        headline: scheduledTime ?? 'Driver assigned',
-        message: scheduledTime ? `${name} has accepted` : `${name} will set off soon`,
-      };
+      return scheduledFor
+        ? describeSchedule(scheduledFor, `${name} has accepted`)
+        : { headline: 'Driver assigned', message: `${name} will set off soon` };
     case 'en_route':
       return {
         headline: estimate ? `${estimate} away` : statusLabel,

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
     paddingRight: 8,
   },
-  vehicle: { alignSelf: 'flex-end', marginRight: 4 },
+  vehicle: { alignSelf: 'flex-end', marginRight: 4, marginBottom: -4 },
 });

@@ -9,9 +9,10 @@ import { colors } from '../../theme';
 import { ListGroup, ListRow } from '../../ui';
 import { bookAgain } from '../booking/startBooking';
 import { describeBooking } from '../services';
+import { listPickupTimes } from '../subscriptions/schedule';
 
 function describeNextPickup(subscription: Schemas['Subscription']): string {
-  const nextPickup = subscription.upcomingPickup?.scheduledFor ?? subscription.nextDates[0];
+  const [nextPickup] = listPickupTimes(subscription);
   if (nextPickup) return `Next: ${formatDateTime(nextPickup)}`;
   return subscription.pauseReason === 'balance_insufficient'
     ? 'Paused: top up to resume'
@@ -41,7 +42,7 @@ export function SubscriptionShortcut(): ReactElement | null {
           icon="repeat"
           iconColor={colors.success}
           title="Set up a regular pickup"
-          subtitle="Every week or two, paid from your wallet"
+          subtitle="Weekly or every two weeks"
           onPress={() => navigation.navigate('SubscriptionForm')}
         />
       )}

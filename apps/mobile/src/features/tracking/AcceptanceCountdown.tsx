@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
 import { formatCountdown, formatTime } from '../../lib/dates';
 import { useNow } from '../../lib/useNow';
-import { colors } from '../../theme';
-import { Icon, Row, Text } from '../../ui';
+import { Badge, Row, Text } from '../../ui';
 import { isRefundable } from '../bookings';
 
 interface AcceptanceCountdownProps {
@@ -13,13 +12,13 @@ interface AcceptanceCountdownProps {
 
 export function AcceptanceCountdown({ booking, deadline }: AcceptanceCountdownProps): ReactElement {
   const remainingMs = Date.parse(deadline) - useNow(1000);
-  const timeLimit = booking.scheduledFor
-    ? `by ${formatTime(deadline)} on the day`
-    : `in ${formatCountdown(remainingMs)}`;
+  const timeLimit = booking.scheduledFor ? `by ${formatTime(deadline)} on the day` : 'in time';
   const outcome = isRefundable(booking) ? 'and refund you in full' : 'at no cost';
   return (
-    <Row gap="sm">
-      <Icon name="timer-outline" color={colors.warning} />
+    <Row>
+      {!booking.scheduledFor && (
+        <Badge tone="warning" icon="timer-outline" label={formatCountdown(remainingMs)} />
+      )}
       <Text variant="caption" color="textSecondary">
         If no driver accepts {timeLimit}, we cancel {outcome}.
       </Text>

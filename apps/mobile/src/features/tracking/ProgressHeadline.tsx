@@ -39,7 +39,11 @@ export function ProgressHeadline({ booking }: { booking: Schemas['Booking'] }): 
           >
             {headline}
           </Text>
-          <ConnectionBadge isPositionLive={position !== undefined && staleMinutes === undefined} />
+          {!isEnded(status) && (
+            <ConnectionBadge
+              isPositionLive={position !== undefined && staleMinutes === undefined}
+            />
+          )}
         </Row>
         <Text color="textSecondary">
           {hasDistance ? `${message} · ${formatDistance(distanceMeters)}` : message}

@@ -109,6 +109,17 @@ test('a position on an unchanged route causes no request', async () => {
   expect(fakeApi.history.get).toEqual([]);
 });
 
+test('without the socket, a new status arrives by polling', async () => {
+  await renderTracking();
+  jest.useFakeTimers();
+  act(() => socket.disconnect());
+  replyWithBooking({ status: 'arrived' });
+
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(await screen.findByText('Kwame is here')).toBeOnTheScreen();
+});
+
 test('a new status is announced to screen readers', async () => {
   await renderTracking();
 

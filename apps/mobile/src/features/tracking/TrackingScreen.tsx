@@ -15,6 +15,7 @@ import { describeBooking } from '../services';
 import { AcceptanceCountdown } from './AcceptanceCountdown';
 import { ProgressHeadline } from './ProgressHeadline';
 import { TrackingActions } from './TrackingActions';
+import { usePollingFallback } from './usePollingFallback';
 import { useStatusFeedback } from './useStatusFeedback';
 
 interface TrackingProps extends Pick<ScreenProps<'Tracking'>, 'navigation'> {
@@ -25,6 +26,7 @@ function Tracking({ booking, navigation }: TrackingProps): ReactElement {
   const { id: bookingId, status, driver } = booking;
   const [focusKey, setFocusKey] = useState(0);
   useStatusFeedback(booking);
+  usePollingFallback(booking);
   const isStopped = status === 'cancelled' || status === 'failed';
 
   return (
