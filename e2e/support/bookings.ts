@@ -77,3 +77,10 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 export async function waitUntilCached(page: Page, text: string) {
   await expect.poll(() => page.evaluate(() => localStorage.getItem('queryCache'))).toContain(text);
 }
+
+export async function expectMarkerAt(page: Page, { lat, lng }: Schemas['Position']) {
+  await expect(page.getByRole('img', { name: 'Driver’s position' })).toHaveAttribute(
+    'data-coordinates',
+    `${lat},${lng}`,
+  );
+}

@@ -13,6 +13,8 @@ import { TestServer } from './TestServer';
 interface AppOptions extends BrowserContextOptions {
   /** Starts signed in. */
   user?: ApiUser;
+  /** The address of a proxy in front of the server. */
+  apiUrl?: string;
   deviceAccess?: Partial<
     Record<'camera' | 'location' | 'notifications', 'granted' | 'denied' | 'blocked'>
   >;
@@ -69,10 +71,11 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
     await provide(async (options = {}) => {
-      const localStorage = buildLocalStorage(server.url, options);
+      const { apiUrl = server.url } = options;
+      const localStorage = buildLocalStorage(apiUrl, options);
       const context = await browser.newContext({
         ...options,
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+        storageState: { cookies: [], origins: [{ origin: apiUrl, localStorage }] },
       });
       contexts.push(context);
       await serveAppFiles(context);
@@ -83,7 +86,7 @@ export const test = base.extend<Fixtures>({
 
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
-      await page.goto(server.url);
+      await page.goto(apiUrl);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
