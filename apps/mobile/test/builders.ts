@@ -57,3 +57,28 @@ export function buildBooking(overrides: Partial<Schemas['Booking']> = {}): Schem
     ...overrides,
   };
 }
+
+export function buildPayment(overrides: Partial<Schemas['Payment']> = {}): Schemas['Payment'] {
+  return {
+    id: 'payment-1',
+    reference: 'PY4M8K2Q',
+    purpose: 'top_up',
+    method: 'card',
+    amountGhs: '50.00',
+    status: 'pending',
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildCard(overrides: Partial<Schemas['SavedCard']> = {}): Schemas['SavedCard'] {
+  return {
+    id: 'card-1',
+    brand: 'visa',
+    last4: '4081',
+    expiryMonth: 12,
+    expiryYear: 2099,
+    isDefault: true,
+    ...overrides,
+  };
+}
