@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -60,7 +61,7 @@ func NewRouter(handlers *Handlers, logger *slog.Logger, requestDuration *prometh
 
 	validated := authenticated.Group("",
 		limitBodySize(maxJSONBodyBytes), limitDuration, validateRequests(operations),
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)),
+		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes), gzip.WithCustomShouldCompressFn(isCompressibleRead)),
 		// While a panic unwinds, gzip commits an empty 200, so the handlers need a recovery inside it.
 		recoverPanics)
 	generated := openapi.NewStrictHandlerWithOptions(handlers, nil, openapi.StrictGinServerOptions{
@@ -72,4 +73,10 @@ func NewRouter(handlers *Handlers, logger *slog.Logger, requestDuration *prometh
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithUnreadableRequest(c, err) },
 	})
 	return router, nil
+}
+
+// isCompressibleRead leaves writes out. Their responses are small, and the middleware holds a compressor of
+// over 1 MB for the whole of each request that it accepts.
+func isCompressibleRead(c *gin.Context) bool {
+	return c.Request.Method == http.MethodGet && strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
 }
