@@ -3,23 +3,26 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWalletQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
-import { formatShortAmount } from '../../lib/money';
+import { formatDecimal, parsePesewas } from '../../lib/money';
 import { useIsOnline } from '../../stores/connection';
 import { Banner, Button, ErrorBanner, showToast } from '../../ui';
-import { getRequiredTopUp } from './shortfall';
 import { resumeSubscription } from './subscriptionRequests';
 
 interface SubscriptionProps {
   subscription: Schemas['Subscription'];
 }
 
-function useRequiredTopUp({ priceGhs }: Schemas['Subscription']): string | undefined {
-  return getRequiredTopUp(priceGhs, useWalletQuery().data?.balanceGhs);
+/** What the wallet lacks for one pickup. Undefined when it is enough or an amount is unknown. */
+function useShortfall({ priceGhs }: Schemas['Subscription']): string | undefined {
+  const wallet = useWalletQuery().data;
+  if (!priceGhs || !wallet) return undefined;
+  const shortfall = parsePesewas(priceGhs) - parsePesewas(wallet.balanceGhs);
+  return shortfall > 0 ? formatDecimal(shortfall) : undefined;
 }
 
 export function LowBalanceBanner({ subscription }: SubscriptionProps): ReactElement | null {
   const navigation = useNavigation();
-  const amountGhs = useRequiredTopUp(subscription);
+  const amountGhs = useShortfall(subscription);
   return amountGhs ? (
     <Banner
       tone="warning"
@@ -34,7 +37,7 @@ export function ResumePanel({ subscription }: SubscriptionProps): ReactElement {
   const { id, pauseReason } = subscription;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const amountGhs = useRequiredTopUp(subscription);
+  const amountGhs = useShortfall(subscription);
   const resumption = useMutation({
     mutationFn: () => resumeSubscription(id),
     onSuccess: () => showToast('Subscription resumed'),
@@ -55,7 +58,7 @@ export function ResumePanel({ subscription }: SubscriptionProps): ReactElement {
       <ErrorBanner error={resumption.error} />
       {needsTopUp ? (
         <Button
-          label={`Top up ${formatShortAmount(amountGhs)} and resume`}
+          label="Top up and resume"
           disabled={!isOnline}
           onPress={() => navigation.navigate('TopUp', { amountGhs, resumeSubscriptionId: id })}
         />
