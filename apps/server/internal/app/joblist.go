@@ -5,11 +5,11 @@ import (
 	"time"
 )
 
-// listJobs returns the periodic jobs. RunDueJobs keeps this order, so the ones that cause alerts come before the push.
-func (a *App) listJobs() []job {
+// ListJobs returns the periodic jobs. RunDueJobs keeps this order, so the ones that cause alerts come before the push.
+func (a *App) ListJobs() []Job {
 	s := a.Services
 	runDueSubscriptions := func(ctx context.Context) error { return s.Subscriptions.RunDueSubscriptions(ctx, s.Clock.Now()) }
-	return []job{
+	return []Job{
 		{"run_due_subscriptions", 5 * time.Second, runDueSubscriptions},
 		{"poll_open_payments", time.Second, s.Checkout.PollOpenPayments},
 		{"expire_payments", time.Second, s.Checkout.ExpirePayments},
