@@ -14,7 +14,7 @@ import {
 import { OSU } from '../support/ApiUser';
 import { expect, test } from '../support/fixtures';
 
-const SELECT_PLACES = 'SELECT label, lat, lng, is_default FROM places';
+const SELECT_PLACES = `SELECT places.* FROM places JOIN users ON users.id = user_id WHERE email = 'ama@example.com'`;
 
 test('acceptance 1: sign-up with a GPS location leads to Home Setup, and saving creates a default place', async ({
   server,
@@ -26,7 +26,7 @@ test('acceptance 1: sign-up with a GPS location leads to Home Setup, and saving 
   await getButton(page, 'Save home').click();
 
   await expectHeading(page, 'Hello, Ama');
-  expect(await server.executeSql(SELECT_PLACES)).toEqual([
+  expect(await server.executeSql(SELECT_PLACES)).toMatchObject([
     { label: 'Home', ...OSU, is_default: true },
   ]);
 });
@@ -47,7 +47,7 @@ test('Home Setup saves the dragged pin, the landmark, the GhanaPostGPS address a
   await getButton(page, 'Save home').click();
 
   await expectHeading(page, 'Hello, Ama');
-  const [place] = await server.executeSql('SELECT * FROM places');
+  const [place] = await server.executeSql(SELECT_PLACES);
   expect(place).toMatchObject({ landmark: 'Blue gate', ghana_post_gps: 'GA-059-3733' });
   expect(place.photo_url).toMatch(/^\/media\//);
   expect(place.lng).toBeGreaterThan(OSU.lng);

@@ -7,6 +7,7 @@ import {
 } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates } from '../support/loadStates';
 
 test('Saved places', async ({ server, openApp }) => {
   const user = await server.signUpUser();
@@ -61,14 +62,6 @@ for (const [name, path] of [
 ]) {
   test(`${name} while loading and after a failure`, async ({ server, openApp }) => {
     const page = await openApp({ user: await server.signUpUser() });
-    const failure = Promise.withResolvers<void>();
-    await page.route(`**/${path}`, (route) => failure.promise.then(() => route.abort()));
-    await page.addInitScript(() => localStorage.removeItem('queryCache'));
-    await page.reload();
-    await openFromDrawer(page, name);
-    await captureScreen(page, `${path}-list-loading`);
-    failure.resolve();
-    await expectHeading(page, 'We couldn’t load this');
-    await captureScreen(page, `${path}-list-error`);
+    await captureLoadStates(page, `${path}-list`, `/${path}`, () => openFromDrawer(page, name));
   });
 }

@@ -8,6 +8,7 @@ import {
 } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { captureLoadStates } from '../support/loadStates';
 
 const LONG_NAME = "Nana Ɔsɛi Kwabena O'Brien-Kwakyɛ Agyemang-Prempeh";
 
@@ -70,6 +71,18 @@ test('Notification settings', async ({ server, openApp }) => {
   await expectText(page, 'Go online');
   await captureScreen(page, 'profile-notifications-offline');
 });
+
+for (const [name, path] of [
+  ['Notification settings', 'notification-settings'],
+  ['Delete account', 'deletion'],
+]) {
+  test(`${name} while loading and after a failure`, async ({ server, openApp }) => {
+    const page = await openApp({ user: await server.signUpUser() });
+    await captureLoadStates(page, `profile-${path}`, `/me/${path}`, () =>
+      openFromProfile(page, name),
+    );
+  });
+}
 
 test('Delete account', async ({ server, openApp }) => {
   const user = await server.createCustomer({ balanceGhs: '4999.50' });

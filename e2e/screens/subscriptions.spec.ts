@@ -57,7 +57,7 @@ test('a booked pickup and a pause for a short balance', async ({ server, openApp
   await page.getByRole('switch', { name: 'Also cancel' }).click();
   await captureScreen(page, 'subscriptions-cancel');
   await getButton(page, 'Keep it').click();
-  await page.getByText('Each pickup is paid').scrollIntoViewIfNeeded();
+  await page.getByText('Pays for each pickup').scrollIntoViewIfNeeded();
   await captureScreen(page, 'subscriptions-list-paused');
   await page.context().setOffline(true);
   await expectText(page, 'Go online');

@@ -65,6 +65,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const user = useUser();
   const { top, bottom } = useSafeAreaInsets();
   const unreadCount = useUnreadNotificationCount();
+  const homeTab = user.role === 'driver' ? 'Jobs' : 'Home';
   const isOpen = useDrawerStatus() === 'open';
   const [isSigningOut, setIsSigningOut] = useState(false);
 
@@ -105,7 +106,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
               isActive={index === state.index}
               unreadCount={name === 'Notifications' ? unreadCount : 0}
               onPress={() => {
-                navigation.navigate(name);
+                navigation.navigate(name, name === 'Tabs' ? { screen: homeTab } : undefined);
                 navigation.closeDrawer();
               }}
             />

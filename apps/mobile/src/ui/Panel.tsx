@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme';
+import { FocusedFieldContext, useFieldReveal } from './useFieldReveal';
 
 interface PanelProps {
   children?: ReactNode;
@@ -12,15 +13,18 @@ interface PanelProps {
 /** The rounded surface of sheets and map screens. Its content scrolls and its footer stays. */
 export function Panel({ children, footer, style }: PanelProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const { scrollProps, contentRef, setFocusedField } = useFieldReveal();
   return (
     <View style={[styles.panel, { paddingBottom: bottom + spacing.sm }, style]}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         style={styles.scroll}
-        contentContainerStyle={styles.content}
+        {...scrollProps}
       >
-        {children}
+        <View ref={contentRef} style={styles.content}>
+          <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+        </View>
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>

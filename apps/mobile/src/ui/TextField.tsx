@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { Column } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { FocusedFieldContext } from './useFieldReveal';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -45,9 +45,11 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
   const characterCount = Array.from(props.value ?? '').length;
   return (
-    <Column gap="xs">
+    <View ref={fieldRef} style={styles.field}>
       {!hideLabel && (
         <Text aria-hidden variant="captionStrong" color="textSecondary">
           {label}
@@ -65,10 +67,12 @@ export function TextField({
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             onBlur?.(event);
           }}
           style={[styles.input, props.multiline && styles.multiline, style]}
@@ -100,11 +104,12 @@ export function TextField({
           {characterCount} / {characterLimit}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

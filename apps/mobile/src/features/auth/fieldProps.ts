@@ -12,7 +12,6 @@ export const NAME_FIELD = {
 export const EMAIL_FIELD = {
   label: 'E-mail',
   icon: 'mail-outline',
-  placeholder: 'ama@example.com',
   inputMode: 'email',
   autoComplete: 'email',
   autoCapitalize: 'none',

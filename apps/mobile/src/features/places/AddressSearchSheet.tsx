@@ -47,7 +47,7 @@ function AddressSearch({ near, onSelect }: AddressSearchProps): ReactElement {
         <EmptyState
           icon="map"
           title="Search all of Ghana"
-          message="Type an area, a street or a landmark, like Osu or Makola Market."
+          message="Type an area, a street or a landmark, like Osu or East Legon."
         />
       );
     if (query.error) return <ErrorBanner error={query.error} onRetry={() => query.refetch()} />;

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
+import { createItemSaver } from '../../api/createItemSaver';
 import { useIsUploadingPhoto } from '../../api/media';
 import type { Schemas } from '../../api/types';
 import { useUser } from '../../stores/session';
 import { showToast, useFormSubmission, type FormSubmission } from '../../ui';
-import { savePlace } from './placeRequests';
+import { refetchPlaces } from './placeRequests';
 import { useLocationPin, type LocationPin } from './useLocationPin';
 
 const schema = z.object({
@@ -51,11 +53,13 @@ export function usePlaceForm({ place, defaultLabel = '', onSaved }: PlaceFormOpt
       photoUrls: place?.photoUrl ? [place.photoUrl] : [],
     },
   });
+  const [savePlace] = useState(() => createItemSaver<Schemas['PlaceInput']>('/places', place?.id));
   const { isDirty } = form.formState;
   const submission = useFormSubmission(form, {
     send: async ({ photoUrls, ...values }) => {
       if (!pin.location) throw new Error('the place was submitted before its pin had an address');
-      await savePlace({ ...values, ...pin.location, photoUrl: photoUrls[0] }, place?.id);
+      await savePlace({ ...values, ...pin.location, photoUrl: photoUrls[0] });
+      await refetchPlaces();
     },
     onSuccess: ({ label }) => {
       showToast(`${label} saved`);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePlacesQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
-import { formatDateTime } from '../../lib/dates';
+import { formatDateTime, formatTime } from '../../lib/dates';
 import { formatAmount } from '../../lib/money';
 import { useIsOnline } from '../../stores/connection';
 import { colors, sizes, spacing } from '../../theme';
@@ -23,7 +23,7 @@ import {
 } from '../../ui';
 import { describeBooking } from '../services';
 import { PickupDates } from './PickupDates';
-import { describeSchedule, listPickupTimes } from './schedule';
+import { describeSchedule, listPickupTimes, parseTimeOfDay } from './schedule';
 import type { SubscriptionAction } from './SubscriptionDialog';
 import { LowBalanceBanner, ResumePanel } from './SubscriptionFunding';
 
@@ -67,10 +67,15 @@ export function SubscriptionCard({
 
   return (
     <Container role="group" aria-label={title} style={styles.card}>
-      <Row align="flex-start">
-        <Column fill gap="sm" align="flex-start">
-          <Badge label={isActive ? 'Active' : 'Paused'} tone={isActive ? 'success' : 'warning'} />
+      <Row>
+        <Column fill gap="xs">
           <Text variant="header">{title}</Text>
+          <Row gap="sm" wrap>
+            <Text variant="header" color="accentText">
+              {formatTime(parseTimeOfDay(subscription.timeOfDay))}
+            </Text>
+            <Badge label={isActive ? 'Active' : 'Paused'} tone={isActive ? 'success' : 'warning'} />
+          </Row>
         </Column>
         <Vehicle kind={service} width={88} />
       </Row>

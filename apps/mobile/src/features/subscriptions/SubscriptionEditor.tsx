@@ -6,10 +6,11 @@ import { formatDateTime } from '../../lib/dates';
 import { formatAmount } from '../../lib/money';
 import { useNow } from '../../lib/useNow';
 import { useIsOnline } from '../../stores/connection';
-import { colors } from '../../theme';
+import { colors, serviceTints } from '../../theme';
 import {
   DiscardGuard,
   FieldError,
+  Icon,
   ListGroup,
   ListRow,
   OfflineBanner,
@@ -20,11 +21,14 @@ import {
   SwitchRow,
   Text,
 } from '../../ui';
+import { VariantPicker } from '../booking/VariantPicker';
 import { getPlaceIcon } from '../places/placeIcon';
+import { rubbishSizes } from '../services';
 import { getFirstPickupTime, isChargedAtOnce } from './schedule';
 import { ScheduleFields } from './ScheduleFields';
 import { useSubscriptionForm } from './useSubscriptionForm';
-import { findPriceRule, RubbishSizeOptions } from './SizeOptions';
+
+const BIN = <Icon name="trash" size={24} color={serviceTints.rubbish} />;
 
 interface SubscriptionEditorProps {
   header: ReactNode;
@@ -46,7 +50,9 @@ export function SubscriptionEditor({
   const form = useSubscriptionForm(subscription, defaultPlaceId, navigation.goBack);
   const { values, setValue, timeError } = form;
   const service = values.contactless ? 'contactless' : 'rubbish';
-  const rule = findPriceRule(usePricesQuery().data ?? [], service, values.size);
+  const rule = usePricesQuery().data?.find(
+    (other) => other.service === service && other.variant === values.size,
+  );
   const price = rule ? formatAmount(rule.baseGhs) : 'Its price';
   const firstPickupTime = getFirstPickupTime(values, now);
   const summary = subscription
@@ -74,8 +80,15 @@ export function SubscriptionEditor({
         </>
       }
     >
-      <SectionLabel>How much?</SectionLabel>
-      <RubbishSizeOptions
+      <VariantPicker
+        label="How much?"
+        variants={rubbishSizes}
+        renderGraphic={(size) => (
+          <>
+            {BIN}
+            {size === 'large' && BIN}
+          </>
+        )}
         service={service}
         value={values.size}
         onChange={(size) => setValue('size', size)}

@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWalletQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
-import { formatDecimal, parsePesewas } from '../../lib/money';
+import { formatAmount, formatDecimal, parsePesewas } from '../../lib/money';
 import { useIsOnline } from '../../stores/connection';
-import { Banner, Button, ErrorBanner, showToast } from '../../ui';
+import { Banner, Button, ErrorBanner, ListGroup, ListRow, showToast } from '../../ui';
 import { resumeSubscription } from './subscriptionRequests';
 
 interface SubscriptionProps {
@@ -18,6 +18,21 @@ function useShortfall({ priceGhs }: Schemas['Subscription']): string | undefined
   if (!priceGhs || !wallet) return undefined;
   const shortfall = parsePesewas(priceGhs) - parsePesewas(wallet.balanceGhs);
   return shortfall > 0 ? formatDecimal(shortfall) : undefined;
+}
+
+export function WalletRow(): ReactElement {
+  const navigation = useNavigation();
+  const wallet = useWalletQuery().data;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="wallet"
+        title={wallet ? `Wallet · ${formatAmount(wallet.balanceGhs)}` : 'Wallet'}
+        subtitle="Pays for each pickup a day ahead"
+        onPress={() => navigation.navigate('TopUp')}
+      />
+    </ListGroup>
+  );
 }
 
 export function LowBalanceBanner({ subscription }: SubscriptionProps): ReactElement | null {

@@ -10,11 +10,11 @@ import {
   OfflineBanner,
   QueryState,
   Screen,
-  Text,
   useLastUpdatedLabel,
 } from '../../ui';
 import { SubscriptionCard } from './SubscriptionCard';
 import { SubscriptionDialog, type SubscriptionChange } from './SubscriptionDialog';
+import { WalletRow } from './SubscriptionFunding';
 
 export function SubscriptionsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -67,9 +67,7 @@ export function SubscriptionsScreen(): ReactElement {
                 onAction={(action) => setChange({ action, subscription })}
               />
             ))}
-            <Text variant="caption" color="textSecondary" align="center">
-              Each pickup is paid from your wallet 24 hours before its time.
-            </Text>
+            <WalletRow />
           </>
         )}
       </QueryState>

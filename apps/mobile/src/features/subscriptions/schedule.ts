@@ -1,5 +1,7 @@
+import { errorMessages } from '../../api/errorMessages';
 import type { Schemas } from '../../api/types';
-import { formatTime, parseAccraTime, toAccraTime } from '../../lib/dates';
+import { parseAccraTime, toAccraTime } from '../../lib/dates';
+import { getScheduleError } from '../booking/schedule';
 
 type Schedule = Pick<Schemas['Subscription'], 'weekday' | 'frequency' | 'timeOfDay'>;
 
@@ -14,7 +16,6 @@ export const WEEKDAY_NAMES = [
   'Saturday',
 ] as const;
 
-const MINIMUM_LEAD_MINUTES = 60;
 const GENERATION_LEAD_MS = 24 * 60 * 60 * 1000;
 
 /** Today at `timeOfDay` ("07:00") in Accra. */
@@ -22,17 +23,17 @@ export function parseTimeOfDay(timeOfDay: string): Date {
   return parseAccraTime(`${toAccraTime().format('YYYY-MM-DD')} ${timeOfDay}`).toDate();
 }
 
-/** "Every Thursday, 7:00 am" or "Every other Thursday, 7:00 am". */
-export function describeSchedule({ weekday, frequency, timeOfDay }: Schedule): string {
-  const prefix = frequency === 'weekly' ? 'Every' : 'Every other';
-  return `${prefix} ${WEEKDAY_NAMES[weekday]}, ${formatTime(parseTimeOfDay(timeOfDay))}`;
+/** "Every Thursday" or "Every other Thursday". */
+export function describeSchedule({ weekday, frequency }: Schedule): string {
+  return `${frequency === 'weekly' ? 'Every' : 'Every other'} ${WEEKDAY_NAMES[weekday]}`;
 }
 
 /** Previews the server's choice: the next occurrence at least 60 minutes after `now`. */
 export function getFirstPickupTime({ weekday, timeOfDay }: Schedule, now: number): Date {
-  const earliest = toAccraTime(now).add(MINIMUM_LEAD_MINUTES, 'minute');
-  const occurrence = parseAccraTime(`${earliest.day(weekday).format('YYYY-MM-DD')} ${timeOfDay}`);
-  return (occurrence.isBefore(earliest) ? occurrence.add(1, 'week') : occurrence).toDate();
+  const day = toAccraTime(now).day(weekday).format('YYYY-MM-DD');
+  const occurrence = parseAccraTime(`${day} ${timeOfDay}`);
+  const isTooSoon = getScheduleError(occurrence.toDate(), now) === errorMessages.schedule_too_soon;
+  return occurrence.add(isTooSoon ? 1 : 0, 'week').toDate();
 }
 
 export function isChargedAtOnce(pickupTime: Date, now: number): boolean {

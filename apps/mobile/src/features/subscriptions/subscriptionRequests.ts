@@ -16,7 +16,7 @@ async function sendAndRefetch(...request: Parameters<typeof sendJson>): Promise<
   await refetchSubscriptions();
 }
 
-function refetchSubscriptions(): Promise<void> {
+export function refetchSubscriptions(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: queryKeys.subscriptions, refetchType: 'all' });
 }
 
@@ -24,13 +24,6 @@ async function cancelPickup({ bookingId }: Schemas['UpcomingPickup']): Promise<v
   await sendAndRefetch('post', `/bookings/${bookingId}/cancel`);
   for (const queryKey of [queryKeys.bookings, queryKeys.wallet])
     void queryClient.invalidateQueries({ queryKey });
-}
-
-/** Replaces the subscription `id`, or creates one without it. */
-export function saveSubscription(input: Schemas['SubscriptionInput'], id?: string): Promise<void> {
-  return id
-    ? sendAndRefetch('put', `/subscriptions/${id}`, input)
-    : sendAndRefetch('post', '/subscriptions', input);
 }
 
 export function resumeSubscription(id: string): Promise<void> {

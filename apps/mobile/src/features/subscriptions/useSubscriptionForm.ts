@@ -1,23 +1,34 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch, type UseFormSetValue } from 'react-hook-form';
 import * as z from 'zod/mini';
+import { createItemSaver } from '../../api/createItemSaver';
 import { errorMessages } from '../../api/errorMessages';
 import type { Schemas } from '../../api/types';
+import { getNow } from '../../lib/dates';
 import { showToast, useFormSubmission, type FormSubmission } from '../../ui';
-import { saveSubscription } from './subscriptionRequests';
+import { getScheduleError } from '../booking/schedule';
+import { getFirstPickupTime } from './schedule';
+import { refetchSubscriptions } from './subscriptionRequests';
 
-const schema = z.object({
-  placeId: z.string(),
-  size: z.enum(['small', 'large']),
-  weekday: z.number(),
-  frequency: z.enum(['weekly', 'fortnightly']),
-  timeOfDay: z
-    .string()
-    .check(
-      z.refine((time) => time >= '06:00' && time <= '19:00', errorMessages.schedule_outside_hours),
+const schema = z
+  .object({
+    placeId: z.string(),
+    size: z.enum(['small', 'large']),
+    weekday: z.number(),
+    frequency: z.enum(['weekly', 'fortnightly']),
+    timeOfDay: z.string(),
+    contactless: z.boolean(),
+  })
+  .check(
+    z.refine(
+      (schedule) => {
+        const now = getNow();
+        return !getScheduleError(getFirstPickupTime(schedule, now), now);
+      },
+      { path: ['timeOfDay'], error: errorMessages.schedule_outside_hours },
     ),
-  contactless: z.boolean(),
-});
+  );
 
 type SubscriptionValues = z.infer<typeof schema>;
 
@@ -46,8 +57,14 @@ export function useSubscriptionForm(
   const form = useForm<SubscriptionValues>({ resolver: zodResolver(schema), defaultValues });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
   const { errors, isDirty } = form.formState;
+  const [saveSubscription] = useState(() =>
+    createItemSaver<Schemas['SubscriptionInput']>('/subscriptions', subscription?.id),
+  );
   const submission = useFormSubmission(form, {
-    send: (input) => saveSubscription(input, subscription?.id),
+    send: async (input) => {
+      await saveSubscription(input);
+      await refetchSubscriptions();
+    },
     onSuccess: () => {
       showToast(subscription ? 'Subscription saved' : 'Subscription started');
       onSaved();

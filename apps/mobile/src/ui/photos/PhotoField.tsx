@@ -46,7 +46,11 @@ export function PhotoField({ label, urls, onChange, maxCount = 1 }: PhotoFieldPr
         ))}
         {unsentUri ? (
           <View style={styles.item}>
-            <Image source={unsentUri} alt="" style={[styles.photo, styles.unsent]} />
+            <Image
+              source={unsentUri}
+              accessibilityLabel="Unsent photo"
+              style={[styles.photo, styles.unsent]}
+            />
             {upload.isPending ? (
               <ActivityIndicator
                 aria-label="Uploading photo"
