@@ -21,7 +21,7 @@ function PriceRows({ plan, quote }: Omit<CheckoutSummaryProps, 'driverName'>): R
       <>
         <DetailRow label="Base fare" value={formatAmount(baseGhs)} />
         <DetailRow
-          label={`${distance} × ${formatShortAmount(perKmGhs)}`}
+          label={`${distance}, ${formatShortAmount(perKmGhs)}/km`}
           value={formatAmount(distanceChargeGhs)}
         />
       </>
@@ -45,7 +45,8 @@ export function CheckoutSummary({ plan, quote, driverName }: CheckoutSummaryProp
         <Column fill gap="none">
           <Text variant="cardTitle">{describeBooking(plan)}</Text>
           <Text variant="caption" color="textSecondary">
-            {[time, route, driverName].filter(Boolean).join(' · ')}
+            {[time, !plan.drop && route, driverName].filter(Boolean).join(' · ')}
+            {plan.drop && `\n${route}`}
           </Text>
         </Column>
         <Vehicle kind={getVehicleKind(plan)} width={72} />

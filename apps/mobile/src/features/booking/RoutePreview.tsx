@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getAdapters, type MapMarker } from '../../adapters';
+import { usePricesQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
 import { formatDistance } from '../../lib/distance';
 import { decodePolyline } from '../../lib/geo';
+import { formatShortAmount } from '../../lib/money';
 import { colors, spacing } from '../../theme';
-import { Card, Icon, MapPin, Row, Skeleton, Text } from '../../ui';
+import { Card, Icon, MapPin, Row, Text } from '../../ui';
 import type { BookingPlan } from './bookingPlan';
 import { LOCATION_TARGETS, tripPoints } from './tripPoints';
 
@@ -14,6 +16,10 @@ const PIN_HEIGHT = 40;
 function describeRoute({ distanceMeters, durationSeconds, isEstimate }: Schemas['Route']): string {
   const distance = `${formatDistance(distanceMeters)} ${isEstimate ? '(estimated)' : 'by road'}`;
   return `${distance} · about ${Math.max(1, Math.round(durationSeconds / 60))} min`;
+}
+
+function describeTariff({ baseGhs, perKmGhs }: Schemas['PriceRule']): string {
+  return `${formatShortAmount(baseGhs)} plus ${formatShortAmount(perKmGhs)} per km`;
 }
 
 interface RoutePreviewProps {
@@ -39,6 +45,8 @@ export function RoutePreview({ plan, route }: RoutePreviewProps): ReactElement {
       },
     ];
   });
+  const rule = usePricesQuery().data?.find(({ service }) => service === plan.service);
+  const summary = route ? describeRoute(route) : rule && describeTariff(rule);
   const line = route && decodePolyline(route.polyline);
   return (
     <Card style={styles.card}>
@@ -51,12 +59,8 @@ export function RoutePreview({ plan, route }: RoutePreviewProps): ReactElement {
         />
       </View>
       <Row gap="sm" style={styles.summary}>
-        <Icon name="navigate" size={16} color={colors.accentText} />
-        {route ? (
-          <Text variant="captionStrong">{describeRoute(route)}</Text>
-        ) : (
-          <Skeleton width="50%" height={18} />
-        )}
+        <Icon name={route ? 'navigate' : 'pricetag'} size={16} color={colors.accentText} />
+        <Text variant="captionStrong">{summary ?? 'Priced by distance'}</Text>
       </Row>
     </Card>
   );
@@ -64,6 +68,6 @@ export function RoutePreview({ plan, route }: RoutePreviewProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  map: { height: 220, pointerEvents: 'none' },
+  map: { height: 180, pointerEvents: 'none' },
   summary: { padding: spacing.md },
 });

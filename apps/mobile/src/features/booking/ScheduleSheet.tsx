@@ -32,7 +32,7 @@ export function ScheduleSheet({ scheduledFor, onClose }: ScheduleSheetProps): Re
       footer={<Button label="Set time" disabled={error !== undefined} onPress={saveTime} />}
     >
       <Text color="textSecondary">
-        From 1 hour to 30 days ahead, between 6:00 am and 7:00 pm Ghana time.
+        Book from 1 hour to 30 days ahead.{'\n'}Drivers come 6 am to 7 pm, Ghana time.
       </Text>
       <ListGroup>
         <DateTimeField

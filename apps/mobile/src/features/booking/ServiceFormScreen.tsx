@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { usePlacesQuery } from '../../api/queries';
 import { getNow } from '../../lib/dates';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFormService, updateDraft } from '../../stores/bookingDraft';
@@ -32,7 +31,6 @@ const MAX_PHOTO_COUNT = 5;
 export function ServiceFormScreen({ navigation }: ScreenProps<'ServiceForm'>): ReactElement {
   const plan = useBookingPlan();
   const { service, details, pickup, drop, scheduledFor, photos = [] } = plan;
-  const isLoadingPlaces = usePlacesQuery().isLoading;
   const quoteQuery = useQuoteQuery(plan);
   const isTrip = hasDropPoint(service);
 
@@ -43,7 +41,7 @@ export function ServiceFormScreen({ navigation }: ScreenProps<'ServiceForm'>): R
 
   const continueBooking = (): void => {
     const scheduleError = scheduledFor && getScheduleError(scheduledFor, getNow());
-    if (!pickup && !isLoadingPlaces) navigation.navigate('LocationPicker', { target: 'pickup' });
+    if (!pickup) navigation.navigate('LocationPicker', { target: 'pickup' });
     else if (isTrip && !drop) navigation.navigate('LocationPicker', { target: 'drop' });
     else if (isDescriptionMissing) {
       setIsDescriptionChecked(true);
@@ -80,9 +78,7 @@ export function ServiceFormScreen({ navigation }: ScreenProps<'ServiceForm'>): R
         <LocationRow plan={plan} target="pickup" />
         {isTrip && <LocationRow plan={plan} target="drop" />}
       </ListGroup>
-      {pickup && drop && !quoteQuery.error && (
-        <RoutePreview plan={plan} route={quoteQuery.data?.route} />
-      )}
+      {isTrip && <RoutePreview plan={plan} route={quoteQuery.data?.route} />}
       {description && (
         <TextField
           ref={descriptionInput}

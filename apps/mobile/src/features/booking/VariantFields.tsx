@@ -7,6 +7,7 @@ import {
   debrisSizes,
   debrisTypeLabels,
   formatSupplyQuantity,
+  getVehicleKind,
   rubbishSizes,
   supplyItems,
   tankSizes,
@@ -52,7 +53,9 @@ export function VariantFields({ service, details }: ServiceSelection): ReactElem
             label="What do you need?"
             service={service}
             variants={supplyItems}
-            renderGraphic={(value) => <VehicleTile kind={value === 'water' ? 'water' : 'supply'} />}
+            renderGraphic={(value) => (
+              <VehicleTile kind={getVehicleKind({ service, details: { item: value } })} />
+            )}
             value={item}
             onChange={(value) => changeDetails({ item: value })}
           />

@@ -15,7 +15,7 @@ export function CardFace({ card }: { card: Schemas['SavedCard'] }): ReactElement
         {card.isDefault && <Badge label="Default" tone="success" icon="checkmark" />}
       </Row>
       <Text variant="title" aria-label={`Ending in ${card.last4}`} style={styles.number}>
-        •••• •••• •••• {card.last4}
+        •••• {card.last4}
       </Text>
       <Row justify="space-between">
         <Text variant="captionStrong" color={isCardExpired(card) ? 'error' : 'textSecondary'}>
@@ -29,5 +29,5 @@ export function CardFace({ card }: { card: Schemas['SavedCard'] }): ReactElement
 
 const styles = StyleSheet.create({
   face: { minHeight: 172, padding: spacing.lg, justifyContent: 'space-between' },
-  number: { letterSpacing: 1.5 },
+  number: { letterSpacing: 3 },
 });

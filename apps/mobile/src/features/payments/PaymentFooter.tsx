@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useIsOnline } from '../../stores/connection';
-import { Button, ErrorBanner, OfflineBanner } from '../../ui';
+import { Button, ErrorBanner, Footnote, OfflineBanner } from '../../ui';
+import { paymentMethods } from './paymentLabels';
 import { PendingPaymentBanner } from './PendingPaymentBanner';
 import { isPaymentPending, useTrackedPayment } from './queries';
 import { useIsSendingPayment } from './sendPayment';
@@ -21,6 +22,7 @@ export function PaymentFooter({
   disabled,
   notice,
 }: PaymentFooterProps): ReactElement {
+  const { option } = payment;
   const isOnline = useIsOnline();
   const isSending = useIsSendingPayment() || payment.isPending;
   const trackedPayment = useTrackedPayment();
@@ -36,10 +38,19 @@ export function PaymentFooter({
       />
       {hasOpenPayment && <PendingPaymentBanner />}
       {isOnline && !isSending && (notice ?? <ErrorBanner error={payment.error} />)}
+      {option && (
+        // On a small phone the selected row may be scrolled out of view.
+        <Footnote
+          icon={paymentMethods[option.method].icon}
+          iconColor={paymentMethods[option.method].color}
+        >
+          {option.title}
+        </Footnote>
+      )}
       <Button
         label={label}
         loading={isSending}
-        disabled={!isSending && (disabled || !isOnline || hasOpenPayment || !payment.option)}
+        disabled={!isSending && (disabled || !isOnline || hasOpenPayment || !option)}
         onPress={payment.submit}
       />
     </>

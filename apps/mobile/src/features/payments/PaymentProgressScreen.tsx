@@ -5,7 +5,7 @@ import { Button, Header, OfflineBadge, OfflineBanner, QueryState, Screen } from 
 import { paymentMethods } from './paymentLabels';
 import { reopenPaymentForm } from './paymentNavigation';
 import { PaymentOutcome } from './PaymentOutcome';
-import { untrackPayment, usePaymentStore } from './paymentStore';
+import { rememberChoice, untrackPayment, usePaymentStore } from './paymentStore';
 import { PendingPayment } from './PendingPayment';
 import { isPaymentPending, usePaymentQuery } from './queries';
 import { StopPaymentButton } from './StopPaymentButton';
@@ -32,6 +32,10 @@ export function PaymentProgressScreen({
     untrackPayment(paymentId);
     if (request) reopenPaymentForm(request);
   };
+  const payFromWallet = (): void => {
+    rememberChoice('/checkouts', { method: 'wallet' });
+    retry();
+  };
   const renderFooter = (): ReactElement => {
     if (isPending)
       return (
@@ -40,7 +44,10 @@ export function PaymentProgressScreen({
           <StopPaymentButton paymentId={paymentId} onStopped={retry} />
         </>
       );
-    if (hasFailed && request) return <Button label="Try again" onPress={retry} />;
+    if (payment?.creditedGhs && request?.path === '/checkouts')
+      return <Button label="Pay from wallet" onPress={payFromWallet} />;
+    if (hasFailed && request && !payment.creditedGhs)
+      return <Button label="Try again" onPress={retry} />;
     return <Button label="Done" onPress={navigation.goBack} />;
   };
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
 import { formatAmount } from '../../lib/money';
 import { formatPhoneNumber } from '../../lib/phone';
+import { spacing } from '../../theme';
 import { Button, Column, ErrorBanner, Footnote, Text, useAnnouncement } from '../../ui';
 import { ApprovalHelp } from './ApprovalHelp';
 import { CountdownRing } from './CountdownRing';
@@ -44,7 +45,7 @@ export function PendingPayment({ payment }: { payment: Schemas['Payment'] }): Re
   return (
     <>
       <CountdownRing payment={payment} />
-      <Column gap="xs">
+      <Column gap="xs" style={{ paddingVertical: spacing.sm }}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>

@@ -27,6 +27,16 @@ export const usePaymentStore = createUserStore<PaymentState>(
   { lastChoices: {} },
 );
 
+/** The next form for `path` presets `choice`. */
+export function rememberChoice(
+  path: PaymentRequest['path'],
+  choice: Schemas['PaymentChoice'],
+): void {
+  usePaymentStore.setState(({ lastChoices }) => ({
+    lastChoices: { ...lastChoices, [path]: choice },
+  }));
+}
+
 export function untrackPayment(paymentId: string): void {
   if (usePaymentStore.getState().trackedPayment?.id === paymentId)
     usePaymentStore.setState({ trackedPayment: undefined });

@@ -6,7 +6,7 @@ import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { showPaymentResult } from './paymentNavigation';
-import { usePaymentStore, type PaymentRequest } from './paymentStore';
+import { rememberChoice, usePaymentStore, type PaymentRequest } from './paymentStore';
 
 const RETRY_DELAY_MS = 2000;
 // After this timeout, only the customer repeats the request.
@@ -45,8 +45,7 @@ function recordRefusal(error: unknown): void {
 }
 
 async function submitPayment(request: PaymentRequest): Promise<void> {
-  const { idempotencyKey = getAdapters().system.createUuid(), lastChoices } =
-    usePaymentStore.getState();
+  const { idempotencyKey = getAdapters().system.createUuid() } = usePaymentStore.getState();
   await usePaymentStore.setState({ idempotencyKey, unconfirmedRequest: request });
 
   const result = await postWithRetries(request, idempotencyKey).catch((error: unknown) => {
@@ -59,8 +58,8 @@ async function submitPayment(request: PaymentRequest): Promise<void> {
     idempotencyKey: undefined,
     unconfirmedRequest: undefined,
     trackedPayment: result.booking ? undefined : { id: result.payment.id, request },
-    lastChoices: { ...lastChoices, [request.path]: request.body.payment },
   });
+  rememberChoice(request.path, request.body.payment);
   void queryClient.invalidateQueries({ queryKey: queryKeys.wallet });
   showPaymentResult(request, result);
 }

@@ -11,6 +11,15 @@ import { finishCheckout, isCurrentRoute, openPaidBooking } from './paymentNaviga
 import { untrackPayment, usePaymentStore, type PaymentRequest } from './paymentStore';
 import { useTrackedPayment } from './queries';
 
+const BOOKING_FLOW_ROUTES = [
+  'ServiceForm',
+  'LocationPicker',
+  'DriverSelect',
+  'Checkout',
+  'TopUp',
+  'PaymentProgress',
+];
+
 async function resumeSubscription(subscriptionId: string): Promise<void> {
   try {
     await sendJson('post', `/subscriptions/${subscriptionId}/resume`);
@@ -27,13 +36,8 @@ function completePayment(payment: Schemas['Payment'], request: PaymentRequest): 
     void queryClient.invalidateQueries({ queryKey });
 
   if (request.path === '/checkouts') {
-    const isInBookingFlow = isCurrentRoute(
-      'PaymentProgress',
-      'Checkout',
-      'DriverSelect',
-      'ServiceForm',
-    );
-    if (payment.bookingId && isInBookingFlow) openPaidBooking(payment.bookingId);
+    if (payment.bookingId && isCurrentRoute(...BOOKING_FLOW_ROUTES))
+      openPaidBooking(payment.bookingId);
     finishCheckout(request.body.service);
     showToast('Payment received. Your booking is in.');
     return;

@@ -68,5 +68,5 @@ export function hasDropPoint(service: Schemas['Service']): boolean {
 }
 
 export function getVehicleKind({ service, details }: ServiceSelection): VehicleKind {
-  return service === 'supply' && details.item === 'water' ? 'water' : service;
+  return details.item && details.item !== 'sand' ? details.item : service;
 }

@@ -12,7 +12,7 @@ type Transaction = Schemas['WalletTransaction'];
 
 function describeTransaction(transaction: Transaction): ListRowProps {
   const { type, service, subscriptionId } = transaction;
-  const time = formatTime(transaction.createdAt);
+  const time = formatTime(transaction.createdAt).replace(' ', '\u00A0');
   const source = service ? serviceLabels[service].name : describePaymentMethod(transaction);
   const subtitle = `${source} · ${time}`;
   if (type === 'topup')

@@ -6,8 +6,9 @@ import { Tricycle } from './Tricycle';
 import {
   CargoTruck,
   DebrisTruck,
+  SandTruck,
   SewageTanker,
-  TipperTruck,
+  StoneTruck,
   TowTruck,
   WaterTanker,
 } from './trucks';
@@ -15,7 +16,8 @@ import {
 const DRAWINGS = {
   rubbish: Tricycle,
   contactless: Tricycle,
-  supply: TipperTruck,
+  supply: SandTruck,
+  stone: StoneTruck,
   water: WaterTanker,
   sewage: SewageTanker,
   towing: TowTruck,
@@ -23,10 +25,14 @@ const DRAWINGS = {
   cargo: CargoTruck,
 };
 
-/** Every service, and `water` for a supply of water. */
+/** Every service, and the supplies other than sand. */
 export type VehicleKind = keyof typeof DRAWINGS;
 
-export const vehicleTints: Record<VehicleKind, string> = { ...serviceTints, water: '#22D3EE' };
+export const vehicleTints: Record<VehicleKind, string> = {
+  ...serviceTints,
+  stone: serviceTints.supply,
+  water: '#22D3EE',
+};
 
 export function Vehicle({ kind, width = 96 }: { kind: VehicleKind; width?: number }): ReactElement {
   const Drawing = DRAWINGS[kind];

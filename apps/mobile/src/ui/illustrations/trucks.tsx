@@ -1,12 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { Tank, Truck } from './parts';
 
-export function TipperTruck(): ReactElement {
+function Tipper({ children: load }: { children: ReactNode }): ReactElement {
   return (
     <Truck rearAxles={[24, 42]}>
-      <Path d="M14 27c7-3 14-15 27-15 9 0 12 6 19 7s11 5 15 8z" fill="#F1D9A7" />
-      <Path d="M41 12c9 0 12 6 19 7s11 5 15 8H50c0-6-4-11-9-15z" fill="#DDBD7C" />
+      {load}
       <Path d="M7 26h73v25H16z" fill="#FBBF24" />
       <Path d="M5 24h70l4-7h14v3.5H82V28.5H6.5z" fill="#FDD663" />
       <Path
@@ -16,6 +15,25 @@ export function TipperTruck(): ReactElement {
         strokeLinecap="round"
       />
     </Truck>
+  );
+}
+
+export function SandTruck(): ReactElement {
+  return (
+    <Tipper>
+      <Path d="M14 27c7-3 14-15 27-15 9 0 12 6 19 7s11 5 15 8z" fill="#F1D9A7" />
+      <Path d="M41 12c9 0 12 6 19 7s11 5 15 8H50c0-6-4-11-9-15z" fill="#DDBD7C" />
+    </Tipper>
+  );
+}
+
+export function StoneTruck(): ReactElement {
+  return (
+    <Tipper>
+      <Path d="M24 27l4-13 11-6 12 3 9 16z" fill="#6B7689" />
+      <Path d="M11 27l4-9 10-3 8 6 1 6zM50 27l3-11 11-3 8 7 2 7z" fill="#9AA4B2" />
+      <Path d="M31 27l3-8 9-3 8 5 1 6z" fill="#CBD2DC" />
+    </Tipper>
   );
 }
 
