@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getAdapters } from '../../adapters';
 import type { Schemas } from '../../api/types';
-import { Button, Column, Row, showToast } from '../../ui';
+import { Button, callPhone, Column, Row } from '../../ui';
 import { BookAgainButton } from '../booking/BookAgainButton';
 import { getDriverFirstName, isEnded } from '../bookings';
 import { CancelBookingButton } from './CancelBookingButton';
@@ -12,11 +11,6 @@ function ContactButtons({ booking }: { booking: Schemas['Booking'] }): ReactElem
   const navigation = useNavigation();
   const { unreadMessageCount } = booking;
   const phone = booking.driver?.phone;
-  const callDriver = (): void => {
-    getAdapters()
-      .system.openUrl(`tel:${phone}`)
-      .catch(() => showToast('This phone can’t make calls. Use Chat instead.', 'error'));
-  };
   return (
     <Row align="stretch">
       <Button
@@ -30,7 +24,7 @@ function ContactButtons({ booking }: { booking: Schemas['Booking'] }): ReactElem
         icon="call"
         label="Call"
         disabled={!phone}
-        onPress={callDriver}
+        onPress={() => phone && callPhone(phone)}
         style={styles.half}
       />
     </Row>
