@@ -74,7 +74,7 @@ func (b *Broker) upgradeRequest(writer http.ResponseWriter, request *http.Reques
 	return connection, nil
 }
 
-// serveConnection runs the one reader and the one writer that gorilla/websocket allows, until socket is closed.
+// serveConnection returns once socket is closed and its last frame is handled.
 func serveConnection(connection *websocket.Conn, socket *Socket, handleFrame FrameHandler) {
 	context.AfterFunc(socket.lifetime, func() {
 		reason, _ := errors.AsType[*closeReason](context.Cause(socket.lifetime))
@@ -83,10 +83,13 @@ func serveConnection(connection *websocket.Conn, socket *Socket, handleFrame Fra
 			websocket.FormatCloseMessage(reason.code, reason.text), time.Now().Add(closeTimeout))
 		_ = connection.Close()
 	})
-	go func() {
-		writeFrames(connection, socket)
-		socket.close(closeDisconnected)
-	}()
+	socket.sendQueue.setWriter(func(frame []byte) {
+		if connection.SetWriteDeadline(time.Now().Add(writeTimeout)) != nil ||
+			connection.WriteMessage(websocket.TextMessage, frame) != nil {
+			socket.close(closeDisconnected)
+		}
+	})
+	schedulePing(connection)
 	readFrames(connection, socket, handleFrame)
 	socket.close(closeDisconnected)
 }
@@ -111,20 +114,11 @@ func readFrames(connection *websocket.Conn, socket *Socket, handleFrame FrameHan
 	}
 }
 
-func writeFrames(connection *websocket.Conn, socket *Socket) {
-	pingTicker := time.NewTicker(pingInterval)
-	defer pingTicker.Stop()
-	for {
-		messageType, frame := websocket.TextMessage, []byte(nil)
-		select {
-		case <-socket.lifetime.Done():
-			return
-		case <-pingTicker.C:
-			messageType = websocket.PingMessage
-		case frame = <-socket.sendQueue:
+// schedulePing repeats until a ping fails. The connection is then closed already, or its read deadline ends it.
+func schedulePing(connection *websocket.Conn) {
+	time.AfterFunc(pingInterval, func() {
+		if connection.WriteControl(websocket.PingMessage, nil, time.Now().Add(writeTimeout)) == nil {
+			schedulePing(connection)
 		}
-		if connection.SetWriteDeadline(time.Now().Add(writeTimeout)) != nil || connection.WriteMessage(messageType, frame) != nil {
-			return
-		}
-	}
+	})
 }

@@ -8,8 +8,6 @@ import (
 	"github.com/gorilla/websocket"
 )
 
-const sendQueueLength = 128
-
 // closeReason is the content of a close frame.
 type closeReason struct {
 	code int
@@ -34,7 +32,7 @@ type Socket struct {
 	UserID uuid.UUID
 
 	sessionID uuid.UUID
-	sendQueue chan []byte
+	sendQueue sendQueue
 	roomIDs   sync.Map
 	// lifetime is cancelled with a *closeReason.
 	lifetime context.Context
@@ -43,10 +41,7 @@ type Socket struct {
 
 func newSocket(userID, sessionID uuid.UUID) *Socket {
 	lifetime, cancel := context.WithCancelCause(context.Background())
-	return &Socket{
-		UserID: userID, sessionID: sessionID, sendQueue: make(chan []byte, sendQueueLength),
-		lifetime: lifetime, cancel: cancel,
-	}
+	return &Socket{UserID: userID, sessionID: sessionID, lifetime: lifetime, cancel: cancel}
 }
 
 // JoinRoom subscribes the socket to the user's events that carry roomID.
@@ -66,12 +61,7 @@ func (s *Socket) hasJoined(roomID uuid.UUID) bool {
 
 // send never blocks: a client that falls behind is disconnected, so it delays no publisher.
 func (s *Socket) send(frame []byte) {
-	if s.isClosed() {
-		return
-	}
-	select {
-	case s.sendQueue <- frame:
-	default:
+	if !s.isClosed() && !s.sendQueue.pushFrame(frame) {
 		s.close(closeQueueFull)
 	}
 }
