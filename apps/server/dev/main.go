@@ -71,7 +71,7 @@ func runDevServer(ctx context.Context) (err error) {
 	}
 	defer func() { err = errors.Join(err, application.Close()) }()
 
-	if err := seed.InsertSampleData(ctx, application.Services); err != nil {
+	if err := seed.InsertSampleData(ctx, application.Services.DB); err != nil {
 		return err
 	}
 	if variables["DEV_SIMULATOR"] != "false" {

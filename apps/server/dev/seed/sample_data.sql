@@ -17,7 +17,6 @@ WITH top_up AS (
 INSERT INTO wallet_txns (user_id, type, amount_ghs, balance_after, payment_id)
 SELECT user_id, 'topup', amount_ghs, amount_ghs, id FROM top_up;
 
-UPDATE users SET role = 'driver' WHERE email = 'kwame@soako.example';
 INSERT INTO drivers (user_id, verified, vehicle, number_plate, services)
 SELECT id, true, 'Aboboyaa', 'M 4821-24', '{rubbish,supply,sewage,towing,debris,cargo}'
 FROM users WHERE email = 'kwame@soako.example';

@@ -5,8 +5,10 @@ import (
 	"context"
 	_ "embed"
 
-	"soako/internal/httpapi"
-	"soako/internal/openapi"
+	"golang.org/x/crypto/bcrypt"
+	"gorm.io/gorm"
+
+	"soako/internal/database"
 )
 
 // The test logins.
@@ -24,22 +26,25 @@ var PricesSQL string
 //go:embed sample_data.sql
 var sampleDataSQL string
 
-// InsertSampleData seeds the database unless it already has users.
-func InsertSampleData(ctx context.Context, services *httpapi.Handlers) error {
-	db := services.DB.WithContext(ctx)
-	var userCount int64
-	if err := db.Table("users").Count(&userCount).Error; err != nil || userCount > 0 {
+// InsertSampleData seeds the database in one transaction, unless it already has users.
+func InsertSampleData(ctx context.Context, db *gorm.DB) error {
+	passwordHash, err := bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
+	if err != nil {
 		return err
 	}
-
-	osu := openapi.Position{Lat: 5.556, Lng: -0.182}
-	for _, request := range []openapi.SignUpRequest{
-		{Name: "Ama Boateng", Email: CustomerEmail, Phone: new("0240000001"), Password: Password, Location: osu},
-		{Name: "Kwame Mensah", Email: DriverEmail, Phone: new("0550000001"), Password: Password, Location: osu},
-	} {
-		if _, err := services.Accounts.SignUp(ctx, request, "seed"); err != nil {
+	return database.RunInTransaction(ctx, db, func(tx *database.Tx) error {
+		var userCount int64
+		if err := tx.Table("users").Count(&userCount).Error; err != nil || userCount > 0 {
 			return err
 		}
-	}
-	return db.Exec(PricesSQL + sampleDataSQL).Error
+		err := tx.Exec(`
+			INSERT INTO users (name, email, phone, role, password_hash, lat, lng) VALUES
+				('Ama Boateng', @customerEmail, '+233240000001', 'customer', @passwordHash, 5.556, -0.182),
+				('Kwame Mensah', @driverEmail, '+233550000001', 'driver', @passwordHash, 5.556, -0.182)`,
+			map[string]any{"customerEmail": CustomerEmail, "driverEmail": DriverEmail, "passwordHash": string(passwordHash)}).Error
+		if err != nil {
+			return err
+		}
+		return tx.Exec(PricesSQL + sampleDataSQL).Error
+	})
 }
