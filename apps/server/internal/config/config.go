@@ -2,10 +2,13 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/crypto/bcrypt"
 )
 
 const minimumSecretLength = 32
@@ -72,14 +75,28 @@ func Parse(variables map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	if len(settings.SessionSecret) < minimumSecretLength {
-		return Config{}, fmt.Errorf("SESSION_SECRET has %d bytes; the minimum is %d",
-			len(settings.SessionSecret), minimumSecretLength)
-	}
-	return settings, nil
+	return settings, settings.validate()
 }
 
 // ParseDatabase reads only the database settings from variables.
 func ParseDatabase(variables map[string]string) (Database, error) {
 	return env.ParseAsWithOptions[Database](env.Options{Environment: variables})
+}
+
+// validate refuses the values that would otherwise fail only once requests arrive.
+func (c Config) validate() error {
+	relayURL := c.PushRelay.URL
+	switch {
+	case len(c.SessionSecret) < minimumSecretLength:
+		return fmt.Errorf("SESSION_SECRET has %d bytes; the minimum is %d", len(c.SessionSecret), minimumSecretLength)
+	case c.PasswordHashCost < bcrypt.MinCost || c.PasswordHashCost > bcrypt.MaxCost:
+		return fmt.Errorf("PASSWORD_HASH_COST %d is outside %d to %d", c.PasswordHashCost, bcrypt.MinCost, bcrypt.MaxCost)
+	case c.RequestsPerSecond < 1:
+		return fmt.Errorf("REQUESTS_PER_SECOND %d is below 1", c.RequestsPerSecond)
+	case c.Database.PoolSize < 1:
+		return fmt.Errorf("DATABASE_POOL_SIZE %d is below 1", c.Database.PoolSize)
+	case relayURL != "" && !strings.HasPrefix(relayURL, "http://") && !strings.HasPrefix(relayURL, "https://"):
+		return errors.New("PUSH_RELAY_URL is not an http or https address")
+	}
+	return nil
 }
