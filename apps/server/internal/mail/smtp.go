@@ -10,6 +10,7 @@ import (
 	"time"
 
 	gomail "github.com/go-mail/mail/v2"
+	"github.com/google/uuid"
 
 	"soako/internal/config"
 )
@@ -57,6 +58,9 @@ func (s *SMTPSender) SendMail(message Message) error {
 	encoded := gomail.NewMessage()
 	encoded.SetAddressHeader("From", s.from.Address, s.from.Name)
 	encoded.SetAddressHeader("To", message.To, "")
+	// The library adds no Message-ID.
+	_, domain, _ := strings.Cut(s.from.Address, "@")
+	encoded.SetHeader("Message-ID", "<"+uuid.NewString()+"@"+domain+">")
 	encoded.SetHeader("Subject", message.Subject)
 	encoded.SetBody("text/plain", message.Body)
 

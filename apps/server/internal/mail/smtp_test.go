@@ -36,3 +36,12 @@ func TestNewSMTPSender_NamesMissingFromSetting(t *testing.T) {
 
 	assert.ErrorContains(t, err, "SMTP_FROM")
 }
+
+// RFC 5322 expects one, and large mailbox providers refuse mail without it.
+func TestSendMail_SetsMessageID(t *testing.T) {
+	server := smtptest.StartServer(t)
+
+	require.NoError(t, sendMail(t, server.Settings, "ama@example.com"))
+
+	assert.Regexp(t, `Message-ID: <[0-9a-f-]{36}@soako\.example>`, server.WaitForMessage(t))
+}
