@@ -2,6 +2,7 @@
 package media
 
 import (
+	"cmp"
 	"context"
 	"io"
 	"slices"
@@ -74,26 +75,33 @@ func (s *Service) ReadPhoto(ctx context.Context, photo Photo, size Size) ([]byte
 	if _, ok := maxSidePixels[size]; !ok {
 		return nil, apperror.NewInvalidField("size", "must be full or thumbnail")
 	}
-	return s.Bucket.ReadAll(ctx, photo.getKey(size))
+	content, err := s.Bucket.ReadAll(ctx, photo.getKey(size))
+	if gcerrors.Code(err) == gcerrors.NotFound {
+		return nil, apperror.NewNotFound("the file of photo", photo.ID)
+	}
+	return content, err
 }
 
-// DeleteDiscardedPhotos deletes the files of each discarded photo, and then its row.
+// DeleteDiscardedPhotos deletes each discarded photo. One that fails blocks no other, and stays for the next run.
 func (s *Service) DeleteDiscardedPhotos(ctx context.Context) error {
 	var photos []Photo
 	if err := s.DB.WithContext(ctx).Select("id").Find(&photos, "owner_id IS NULL").Error; err != nil {
 		return err
 	}
+	var firstError error
 	for _, photo := range photos {
-		for size := range maxSidePixels {
-			if err := s.Bucket.Delete(ctx, photo.getKey(size)); err != nil && gcerrors.Code(err) != gcerrors.NotFound {
-				return err
-			}
-		}
-		if err := s.DB.WithContext(ctx).Delete(&photo).Error; err != nil {
+		firstError = cmp.Or(firstError, s.deletePhoto(ctx, photo))
+	}
+	return firstError
+}
+
+func (s *Service) deletePhoto(ctx context.Context, photo Photo) error {
+	for size := range maxSidePixels {
+		if err := s.Bucket.Delete(ctx, photo.getKey(size)); err != nil && gcerrors.Code(err) != gcerrors.NotFound {
 			return err
 		}
 	}
-	return nil
+	return s.DB.WithContext(ctx).Delete(&photo).Error
 }
 
 // RequireOwnedPhotos refuses a URL that ownerID did not upload. Attaching a photo lets others read it.

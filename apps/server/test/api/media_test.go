@@ -9,10 +9,13 @@ import (
 	"image/jpeg"
 	"image/png"
 	"math/rand/v2"
+	"os"
+	"path/filepath"
 	"slices"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -126,4 +129,33 @@ func TestJobs_DeleteOnlyUnattachedPhotosAfterSevenDays(t *testing.T) {
 	customer.Get(attachedURL).RequireSuccess()
 	customer.Get(recentURL).RequireSuccess()
 	assert.Len(t, server.ListMediaFiles(), 4)
+}
+
+func TestDownloadMedia_AnswersNotFoundForAPhotoWhoseFileIsMissing(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	customer := server.SignUpCustomer()
+	url := customer.UploadPhoto()
+	for _, key := range server.ListMediaFiles() {
+		require.NoError(t, server.App.Services.Media.Bucket.Delete(t.Context(), key))
+	}
+
+	customer.Get(url).RequireError(openapi.ErrorCodeNotFound)
+}
+
+func TestDeleteDiscardedPhotos_ContinuesPastAFileThatCannotBeDeleted(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	blockedID := uuid.New()
+	server.ExecuteSQL("INSERT INTO photos (id, created_at) VALUES (?, now())", blockedID)
+	// A directory that is not empty cannot be removed.
+	blockedDirectory := filepath.Join(server.App.Services.Config.Media.Directory, blockedID.String()+"-full.jpg")
+	require.NoError(t, os.MkdirAll(filepath.Join(blockedDirectory, "child"), 0o700))
+	server.SignUpCustomer().UploadPhoto()
+	server.ExecuteSQL("UPDATE photos SET owner_id = NULL WHERE owner_id IS NOT NULL")
+
+	err := server.App.Services.Media.DeleteDiscardedPhotos(t.Context())
+
+	require.ErrorContains(t, err, blockedID.String())
+	assert.Empty(t, server.ListMediaFiles())
 }
