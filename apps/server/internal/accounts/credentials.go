@@ -3,12 +3,14 @@ package accounts
 import (
 	"net/mail"
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"golang.org/x/crypto/bcrypt"
 
 	"soako/internal/apperror"
 	"soako/internal/openapi"
+	"soako/internal/usertext"
 )
 
 const (
@@ -18,11 +20,11 @@ const (
 )
 
 func normalizeEmail(input string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(input))
+	email := strings.ToLower(strings.TrimSpace(usertext.RemoveInvisible(input)))
 	address, err := mail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
-	// ParseAddress also accepts a display name and a domain without a dot.
-	if err != nil || address.Address != email || !strings.Contains(domain, ".") {
+	// ParseAddress also accepts a display name, a domain without a dot and spaces outside ASCII.
+	if err != nil || address.Address != email || !strings.Contains(domain, ".") || strings.ContainsFunc(email, unicode.IsSpace) {
 		return "", apperror.New(openapi.ErrorCodeEmailInvalid, "email is not an e-mail address").WithField("email")
 	}
 	return email, nil

@@ -7,7 +7,6 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"math/big"
-	"regexp"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,6 +18,7 @@ import (
 	"soako/internal/mail"
 	"soako/internal/openapi"
 	"soako/internal/ratelimit"
+	"soako/internal/usertext"
 )
 
 const (
@@ -31,7 +31,6 @@ const (
 var (
 	resetCodesPerEmail   = ratelimit.Limit{Name: "reset codes per e-mail address", MaxCount: 3, Window: time.Hour}
 	resetCodesPerAddress = ratelimit.Limit{Name: "reset codes per IP address", MaxCount: 300, Window: time.Hour}
-	nonDigits            = regexp.MustCompile(`\D`)
 )
 
 type passwordResetCode struct {
@@ -103,7 +102,7 @@ func (s *Service) ResetPassword(ctx context.Context, request openapi.PasswordRes
 		if err != nil {
 			return err
 		}
-		isValid, err := s.checkResetCode(tx, user.ID, nonDigits.ReplaceAllString(request.Code, ""))
+		isValid, err := s.checkResetCode(tx, user.ID, usertext.RemoveSeparators(request.Code))
 		if err != nil || !isValid {
 			return err
 		}

@@ -2,7 +2,6 @@ package checkout
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,14 +11,21 @@ import (
 	"soako/internal/database"
 	"soako/internal/openapi"
 	"soako/internal/payments"
+	"soako/internal/usertext"
 )
 
-const gatewayTimeout = 8 * time.Second
+const (
+	gatewayTimeout = 8 * time.Second
+	// chargeTimeout covers the gateway call and storing its answer.
+	chargeTimeout = 20 * time.Second
+)
 
 // sendCharge calls the gateway for a committed payment. Polling recovers from a crash at any point in it.
 func (s *Service) sendCharge(ctx context.Context, request payments.ChargeRequest) (payments.Payment, error) {
-	// A phone that drops the connection must not abort the charge: its retry finds the key used and sends nothing.
-	charge := s.callGateway(context.WithoutCancel(ctx), request.Reference, func(ctx context.Context) (payments.Charge, error) {
+	// A dropped connection must lose neither the charge nor its answer: the retry finds the key used and sends nothing.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), chargeTimeout)
+	defer cancel()
+	charge := s.callGateway(ctx, request.Reference, func(ctx context.Context) (payments.Charge, error) {
 		return s.Gateway.CreateCharge(ctx, request)
 	})
 	return s.settlePayment(ctx, request.Reference, charge)
@@ -69,8 +75,8 @@ func (s *Service) buildOTPRequest(
 	if payment.NextAction == nil || payment.NextAction.Type != openapi.NextActionTypeSubmitOtp || s.hasTimedOut(payment) {
 		return nil, apperror.New(openapi.ErrorCodePaymentNotPending, "payment %s is not waiting for an otp", paymentID)
 	}
-	if otp = strings.Join(strings.Fields(otp), ""); otp == "" {
-		return nil, apperror.NewInvalidField("otp", "must not be blank")
+	if otp = usertext.RemoveSeparators(otp); otp == "" {
+		return nil, apperror.NewInvalidField("otp", "must hold a letter or a digit")
 	}
 	if err := s.requireGateway(); err != nil {
 		return nil, err

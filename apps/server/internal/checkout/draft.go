@@ -9,6 +9,7 @@ import (
 	"soako/internal/geo"
 	"soako/internal/media"
 	"soako/internal/openapi"
+	"soako/internal/places"
 	"soako/internal/pricing"
 	"soako/internal/usertext"
 )
@@ -71,7 +72,7 @@ func (s *Service) copyLocation(db *gorm.DB, draft *bookings.Draft, request opena
 		draft.Lat, draft.Lng, draft.Landmark = location.Lat, location.Lng, usertext.TrimOptional(location.Landmark)
 		return geo.RequireInGhana("location", draft.GetLocation())
 	}
-	place, err := s.Places.FindPlace(db, draft.CustomerID, *request.PlaceID)
+	place, err := places.FindPlace(db, draft.CustomerID, *request.PlaceID)
 	draft.PlaceID, draft.PlaceLabel, draft.Lat, draft.Lng = &place.ID, &place.Label, place.Lat, place.Lng
 	draft.AddressText, draft.Landmark = place.AddressText, place.Landmark
 	draft.GhanaPostGps, draft.HousePhotoURL = place.GhanaPostGPS, place.PhotoURL

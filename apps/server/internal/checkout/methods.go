@@ -92,7 +92,7 @@ func prepareMobileMoney(payment *newPayment, user accounts.User, choice openapi.
 	if choice.Network == nil {
 		return apperror.NewInvalidField("payment.network", "is required for method momo")
 	}
-	number, err := phone.Normalize("payment.phone", *choice.Phone)
+	number, err := phone.NormalizeMobile("payment.phone", *choice.Phone)
 	payment.Phone, payment.Network = &number, choice.Network
 	payment.ExpiresAt = new(payment.CreatedAt.Add(mobileMoneyTimeout))
 	payment.chargeRequest = buildChargeRequest(payment.Payment, user, payments.ChargeMobileMoney)

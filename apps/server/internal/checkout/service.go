@@ -12,7 +12,6 @@ import (
 	"soako/internal/geocoding"
 	"soako/internal/notifications"
 	"soako/internal/payments"
-	"soako/internal/places"
 	"soako/internal/pricing"
 	"soako/internal/routing"
 	"soako/internal/wallet"
@@ -32,7 +31,6 @@ type Service struct {
 	Geocoding     *geocoding.Service
 	Notifications *notifications.Service
 	Payments      *payments.Service
-	Places        *places.Service
 	Pricing       *pricing.Service
 	Routing       *routing.Service
 	Wallet        *wallet.Service

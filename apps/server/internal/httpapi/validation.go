@@ -6,6 +6,8 @@ import (
 	"errors"
 	"io"
 	"net/http"
+	"net/url"
+	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -46,6 +48,7 @@ func validateRequests(operations operationIndex) gin.HandlerFunc {
 		SkipSettingDefaults: true,
 	}
 	return func(c *gin.Context) {
+		removeEmptyParameters(c.Request.URL)
 		pathParams := make(map[string]string, len(c.Params))
 		for _, param := range c.Params {
 			pathParams[param.Key] = param.Value
@@ -57,6 +60,15 @@ func validateRequests(operations operationIndex) gin.HandlerFunc {
 			abortWithError(c, describeValidationError(err))
 		}
 	}
+}
+
+// removeEmptyParameters makes "?after=" mean the same as no parameter, since clients fill in URL templates that way.
+func removeEmptyParameters(address *url.URL) {
+	parameters := strings.Split(address.RawQuery, "&")
+	address.RawQuery = strings.Join(slices.DeleteFunc(parameters, func(parameter string) bool {
+		_, value, _ := strings.Cut(parameter, "=")
+		return value == ""
+	}), "&")
 }
 
 // describeValidationError names the field and the broken rule. The library's own text holds the submitted

@@ -15,10 +15,7 @@ import (
 	"soako/internal/usertext"
 )
 
-var (
-	ghanaPostGPSSeparators = regexp.MustCompile(`[\s\p{Z}\p{Pd}.]`)
-	ghanaPostGPSParts      = regexp.MustCompile(`^([A-Z][A-Z0-9])(\d{3,5})(\d{4})$`)
-)
+var ghanaPostGPSParts = regexp.MustCompile(`^([A-Z][A-Z0-9])(\d{3,5})(\d{4})$`)
 
 // Place is a row of places.
 type Place struct {
@@ -67,7 +64,7 @@ func normalizeGhanaPostGPS(input *string) (*string, error) {
 	if input == nil {
 		return nil, nil
 	}
-	parts := ghanaPostGPSParts.FindStringSubmatch(ghanaPostGPSSeparators.ReplaceAllString(strings.ToUpper(*input), ""))
+	parts := ghanaPostGPSParts.FindStringSubmatch(strings.ToUpper(usertext.RemoveSeparators(*input)))
 	if parts == nil {
 		return nil, apperror.New(openapi.ErrorCodeGhanaPostGpsInvalid,
 			"ghanaPostGps does not have the form GA-059-3733").WithField("ghanaPostGps")

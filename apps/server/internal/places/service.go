@@ -23,7 +23,7 @@ type Service struct {
 }
 
 // FindPlace returns one of the user's places.
-func (s *Service) FindPlace(db *gorm.DB, userID, placeID uuid.UUID) (Place, error) {
+func FindPlace(db *gorm.DB, userID, placeID uuid.UUID) (Place, error) {
 	var place Place
 	err := db.Take(&place, "id = ? AND user_id = ?", placeID, userID).Error
 	return place, database.MapNotFound(err, "place", placeID)
@@ -88,7 +88,10 @@ func (s *Service) SetDefaultPlace(ctx context.Context, userID, placeID uuid.UUID
 
 // DeletePlace deletes a place that no subscription uses. The oldest remaining place replaces a deleted default.
 func (s *Service) DeletePlace(ctx context.Context, userID, placeID uuid.UUID) error {
-	err := s.changePlace(ctx, userID, placeID, func(tx *database.Tx, place Place) error {
+	return s.changePlace(ctx, userID, placeID, func(tx *database.Tx, place Place) error {
+		if err := requireUnused(tx, placeID); err != nil {
+			return err
+		}
 		if err := tx.Delete(&place).Error; err != nil || !place.IsDefault {
 			return err
 		}
@@ -96,7 +99,14 @@ func (s *Service) DeletePlace(ctx context.Context, userID, placeID uuid.UUID) er
 			UPDATE places SET is_default = true
 			WHERE id = (SELECT id FROM places WHERE user_id = ? ORDER BY created_at, label LIMIT 1)`, userID).Error
 	})
-	if database.IsViolation(err, "subscriptions_need_a_place") {
+}
+
+// requireUnused reads without a lock. The table's constraint would lock the subscription after the user, which is
+// against the lock order. The answer holds, because a subscription takes a place only under the user's lock.
+func requireUnused(tx *database.Tx, placeID uuid.UUID) error {
+	var subscriptionCount int64
+	err := tx.Table("subscriptions").Where("place_id = ? AND status <> 'cancelled'", placeID).Count(&subscriptionCount).Error
+	if err == nil && subscriptionCount > 0 {
 		return apperror.New(openapi.ErrorCodePlaceInUse, "place %s is used by a subscription", placeID)
 	}
 	return err
@@ -107,7 +117,7 @@ func (s *Service) changePlace(ctx context.Context, userID, placeID uuid.UUID, ch
 		if _, err := accounts.LockUser(tx, userID); err != nil {
 			return err
 		}
-		place, err := s.FindPlace(tx.DB, userID, placeID)
+		place, err := FindPlace(tx.DB, userID, placeID)
 		if err != nil {
 			return err
 		}

@@ -40,7 +40,7 @@ func (s *Service) CreateQuote(db *gorm.DB, request Request) (openapi.Quote, erro
 	}
 	var promo *openapi.AppliedPromo
 	if code := usertext.TrimOptional(request.PromoCode); code != nil {
-		if promo, err = s.findUsablePromo(db, request.CustomerID, request.Service, *code); err != nil {
+		if promo, err = s.findUsablePromo(db, request.CustomerID, request.Service, usertext.RemoveSpaces(*code)); err != nil {
 			return openapi.Quote{}, err
 		}
 	}

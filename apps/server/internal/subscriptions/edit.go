@@ -3,6 +3,7 @@ package subscriptions
 import (
 	"context"
 	"database/sql"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,6 +14,7 @@ import (
 	"soako/internal/checkout"
 	"soako/internal/database"
 	"soako/internal/openapi"
+	"soako/internal/places"
 	"soako/internal/pricing"
 )
 
@@ -22,23 +24,25 @@ const (
 )
 
 // CreateSubscription starts a subscription at its first occurrence that can still be scheduled.
+// If an equal one is active, it returns that one, so a repeated request does not charge every pickup twice.
 func (s *Service) CreateSubscription(
 	ctx context.Context, customerID uuid.UUID, input openapi.SubscriptionInput,
 ) (openapi.Subscription, error) {
 	row := subscription{ID: uuid.New(), CustomerID: customerID, Status: openapi.SubscriptionStatusActive, CreatedAt: s.Clock.Now()}
 	err := database.RunInTransaction(ctx, s.DB, func(tx *database.Tx) error {
-		if _, err := accounts.LockUser(tx, customerID); err != nil {
-			return err
-		}
-		var count int64
-		if err := selectOpen(tx.DB, customerID).Count(&count).Error; err != nil {
-			return err
-		}
-		if count >= maxSubscriptionCount {
-			return apperror.New(openapi.ErrorCodeSubscriptionLimitReached, "the customer already has %d subscriptions", count)
-		}
 		if err := s.applyInput(tx, &row, input); err != nil {
 			return err
+		}
+		var existing []subscription
+		if err := selectOpen(tx.DB, customerID).Find(&existing).Error; err != nil {
+			return err
+		}
+		if index := slices.IndexFunc(existing, row.isDuplicateOf); index >= 0 {
+			row = existing[index]
+			return nil
+		}
+		if len(existing) >= maxSubscriptionCount {
+			return apperror.New(openapi.ErrorCodeSubscriptionLimitReached, "the customer already has %d subscriptions", len(existing))
 		}
 		return tx.Create(&row).Error
 	})
@@ -57,17 +61,20 @@ func (s *Service) UpdateSubscription(
 	})
 }
 
+// applyInput validates input and copies it into row. It takes the customer's lock, so the place cannot be deleted.
 func (s *Service) applyInput(tx *database.Tx, row *subscription, input openapi.SubscriptionInput) error {
-	if _, err := s.Places.FindPlace(tx.DB, row.CustomerID, input.PlaceID); err != nil {
+	if _, err := accounts.LockUser(tx, row.CustomerID); err != nil {
 		return err
 	}
-	row.PlaceID, row.Size, row.Frequency = &input.PlaceID, input.Size, input.Frequency
+	if _, err := places.FindPlace(tx.DB, row.CustomerID, input.PlaceID); err != nil {
+		return err
+	}
+	row.PlaceID, row.Size = &input.PlaceID, input.Size
 	row.Contactless = input.Contactless != nil && *input.Contactless
 	if _, err := pricing.FindRule(tx.DB, row.getService(), string(row.Size)); err != nil {
 		return err
 	}
 
-	weekday := time.Weekday(input.Weekday)
 	timeOfDay, err := parseTimeOfDay(input.TimeOfDay)
 	if err != nil {
 		return err
@@ -75,12 +82,12 @@ func (s *Service) applyInput(tx *database.Tx, row *subscription, input openapi.S
 	if err := checkout.RequireSchedulingHours("timeOfDay", timeOfDay); err != nil {
 		return err
 	}
-	if weekday == row.Weekday && timeOfDay == row.getTimeOfDay() {
-		return nil
-	}
 	earliest, err := s.findEarliestPickupTime(tx, row.ID)
-	row.Weekday, row.NextRunAt = weekday, findFirstOccurrence(weekday, timeOfDay, earliest)
-	return err
+	if err != nil {
+		return err
+	}
+	row.setSchedule(time.Weekday(input.Weekday), timeOfDay, input.Frequency, earliest)
+	return nil
 }
 
 func parseTimeOfDay(input *string) (time.Duration, error) {

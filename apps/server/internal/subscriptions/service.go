@@ -12,7 +12,6 @@ import (
 	"soako/internal/checkout"
 	"soako/internal/notifications"
 	"soako/internal/openapi"
-	"soako/internal/places"
 	"soako/internal/wallet"
 )
 
@@ -32,7 +31,6 @@ type SubscriptionScheduler interface {
 type Service struct {
 	DB            *gorm.DB
 	Clock         clockwork.Clock
-	Places        *places.Service
 	Wallet        *wallet.Service
 	Checkout      *checkout.Service
 	Notifications *notifications.Service

@@ -48,6 +48,26 @@ func (s *subscription) getTimeOfDay() time.Duration {
 	return s.NextRunAt.Sub(accra.StartOfDay(s.NextRunAt))
 }
 
+func (s *subscription) isDuplicateOf(other subscription) bool {
+	return s.Status == other.Status && *s.PlaceID == *other.PlaceID && s.Size == other.Size && s.Contactless == other.Contactless &&
+		s.Weekday == other.Weekday && s.getTimeOfDay() == other.getTimeOfDay() && s.Frequency == other.Frequency
+}
+
+// setSchedule starts afresh only for a new weekday. Otherwise a skipped pickup stays skipped, and a fortnightly
+// subscription keeps its weeks.
+func (s *subscription) setSchedule(weekday time.Weekday, timeOfDay time.Duration, frequency openapi.Frequency, earliest time.Time) {
+	switch {
+	case s.NextRunAt.IsZero() || weekday != s.Weekday:
+		s.NextRunAt = findFirstOccurrence(weekday, timeOfDay, earliest)
+	case s.Frequency == openapi.FrequencyFortnightly && frequency == openapi.FrequencyWeekly:
+		s.NextRunAt = s.NextRunAt.Add(timeOfDay - s.getTimeOfDay() - week)
+	default:
+		s.NextRunAt = s.NextRunAt.Add(timeOfDay - s.getTimeOfDay())
+	}
+	s.Weekday, s.Frequency = weekday, frequency
+	s.skipOccurrencesBefore(earliest)
+}
+
 // skipOccurrencesBefore moves NextRunAt by whole periods, so a fortnightly subscription keeps its weeks.
 func (s *subscription) skipOccurrencesBefore(earliest time.Time) {
 	for s.NextRunAt.Before(earliest) {

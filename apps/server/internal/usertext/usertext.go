@@ -1,10 +1,16 @@
-// Package usertext trims the free text that users type.
+// Package usertext cleans the text that users type or paste.
 package usertext
 
 import (
+	"regexp"
 	"strings"
 
 	"soako/internal/apperror"
+)
+
+var (
+	invisibleCharacters = regexp.MustCompile(`\p{Cf}`)
+	separators          = regexp.MustCompile(`[^\pL\pN]`)
 )
 
 // TrimRequired trims value and refuses it when nothing is left. field names the request field in the error.
@@ -25,4 +31,20 @@ func TrimOptional(value *string) *string {
 		return &trimmed
 	}
 	return nil
+}
+
+// RemoveInvisible removes the direction marks and zero-width characters that copied text carries. Use it only on
+// identifiers: in free text, they also join emoji.
+func RemoveInvisible(value string) string {
+	return invisibleCharacters.ReplaceAllString(value, "")
+}
+
+// RemoveSpaces returns an identifier without spaces and invisible characters.
+func RemoveSpaces(value string) string {
+	return strings.Join(strings.Fields(RemoveInvisible(value)), "")
+}
+
+// RemoveSeparators keeps only the letters and digits of a code.
+func RemoveSeparators(value string) string {
+	return separators.ReplaceAllString(value, "")
 }

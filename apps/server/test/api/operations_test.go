@@ -12,7 +12,9 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"soako/dev/fakegateway"
 	"soako/internal/openapi"
+	"soako/internal/payments"
 	"soako/test/apitest"
 )
 
@@ -148,4 +150,37 @@ func TestOperations_FindsBookingByReference(t *testing.T) {
 
 	require.Len(t, rows, 1)
 	assert.Equal(t, f.id.String(), rows[0]["id"])
+}
+
+func TestOperations_ListsFlaggedPaymentButNotACreditedOne(t *testing.T) {
+	t.Parallel()
+	market := apitest.StartMarketplace(t, alterSuccess(func(charge *payments.Charge) {
+		if charge.AmountMinor == 5000 {
+			charge.Currency = "NGN"
+		}
+		charge.AmountMinor--
+	}))
+	flagged := apitest.DecodePayment(market.Customer.TopUp("50.00"))
+	market.Customer.TopUp("20.00").RequireSuccess()
+	market.AdvanceClock(fakegateway.AnswerDelay)
+
+	rows := runOperation(t, market.Server, "List flagged payments")
+
+	require.Len(t, rows, 1)
+	assert.Subset(t, rows[0], apitest.Object{"reference": flagged.Reference, "received_minor": int64(4999), "received_currency": "NGN"})
+}
+
+func TestOperations_ListsBalanceOfDeletedAccountOnly(t *testing.T) {
+	t.Parallel()
+	server, customer := startSubscriber(t)
+	server.SignUpCustomer().FundWallet("30.00")
+	deleteAccount(server.SignUpCustomer()).RequireSuccess()
+	preview := apitest.Decode[openapi.DeletionPreview](customer.Get("/me/deletion"))
+	deleteAccount(customer).RequireSuccess()
+
+	rows := runOperation(t, server, "List balances of deleted accounts")
+
+	require.Len(t, rows, 1)
+	assert.Equal(t, preview.ClaimReference, rows[0]["claim_reference"])
+	assert.EqualValues(t, 100, rows[0]["balance_ghs"])
 }

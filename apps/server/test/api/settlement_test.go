@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"context"
 	"errors"
 	"testing"
 	"time"
@@ -10,6 +11,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"soako/dev/fakegateway"
+	"soako/internal/money"
 	"soako/internal/openapi"
 	"soako/internal/payments"
 	"soako/test/apitest"
@@ -202,4 +204,19 @@ func TestPolling_BacksOffAndStopsAfter72Hours(t *testing.T) {
 
 	assert.Less(t, pollCount, 150)
 	assert.WithinRange(t, market.Clock.Now(), apitest.StartTime.Add(72*time.Hour), apitest.StartTime.Add(73*time.Hour))
+}
+
+// A provider may name the card page or the code prompt only in its answer to the charge.
+func TestDroppedConnection_KeepsTheGatewaysFirstAnswer(t *testing.T) {
+	t.Parallel()
+	requestContext, dropConnection := context.WithCancel(t.Context())
+	market := apitest.StartMarketplace(t, apitest.InterceptGateway(func(call apitest.GatewayCall) (payments.Charge, error) {
+		dropConnection()
+		return call.Forward()
+	}))
+	request := openapi.TopUpRequest{AmountGhs: money.MustParse("20.00"), Payment: openapi.PaymentChoice{Method: openapi.PaymentMethodCard}}
+
+	_, _ = market.App.Services.Checkout.CreateTopUp(requestContext, market.Customer.User.ID, "key", request)
+
+	assert.Equal(t, 1, market.CountRows("payments WHERE next_action->>'type' = 'redirect'"))
 }
