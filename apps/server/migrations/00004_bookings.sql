@@ -20,6 +20,8 @@ CREATE TABLE drivers (
 );
 CREATE INDEX drivers_search_now ON drivers USING gist (search_position) WHERE verified AND online;
 CREATE INDEX drivers_search_scheduled ON drivers USING gist (search_position) WHERE verified;
+-- For a service that few drivers offer, a nearest-first scan would pass every other driver.
+CREATE INDEX drivers_search_by_service ON drivers USING gin (services) WITH (fastupdate = off) WHERE verified;
 
 CREATE TABLE subscriptions (
     id           uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -100,6 +102,7 @@ CREATE INDEX ON bookings (dispatch_due_at) WHERE status = 'pending';
 CREATE INDEX bookings_awaiting_start ON bookings (coalesce(scheduled_for, assigned_at)) WHERE status = 'assigned';
 CREATE INDEX bookings_earnings ON bookings (driver_id, ended_at) WHERE status = 'completed';
 CREATE INDEX ON bookings (reference);
+CREATE INDEX ON bookings (proof_photo_url) WHERE proof_photo_url IS NOT NULL;
 CREATE INDEX ON bookings (place_id) WHERE place_id IS NOT NULL;
 CREATE UNIQUE INDEX bookings_one_per_occurrence ON bookings (subscription_id, scheduled_for)
     WHERE subscription_id IS NOT NULL;

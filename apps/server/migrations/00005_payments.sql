@@ -33,6 +33,7 @@ CREATE TABLE payments (
     CONSTRAINT payments_booked_or_credited CHECK (booking_id IS NULL OR credited_ghs IS NULL)
 );
 CREATE INDEX ON payments (user_id);
+CREATE INDEX payments_unsettled ON payments (user_id) WHERE status IN ('initiated', 'pending') OR next_poll_at IS NOT NULL;
 CREATE INDEX ON payments (next_poll_at) WHERE next_poll_at IS NOT NULL;
 CREATE INDEX ON payments (expires_at) WHERE expires_at IS NOT NULL AND status IN ('initiated', 'pending');
 

@@ -39,7 +39,8 @@ func findPreview(db *gorm.DB, userID uuid.UUID) (openapi.DeletionPreview, error)
 			coalesce(sum(amount_ghs) FILTER (WHERE status = 'failed' AND next_poll_at IS NOT NULL), 0) AS unconfirmed_payments_ghs,
 			coalesce((SELECT balance_ghs FROM wallets WHERE user_id = @userID), 0) AS balance_ghs,
 			upper(left(CAST(CAST(@userID AS uuid) AS text), 8)) AS claim_reference
-		FROM payments WHERE user_id = @userID`, map[string]any{"userID": userID}).Scan(&preview).Error
+		FROM payments WHERE user_id = @userID AND (status IN ('initiated', 'pending') OR next_poll_at IS NOT NULL)`,
+		map[string]any{"userID": userID}).Scan(&preview).Error
 	return preview, err
 }
 

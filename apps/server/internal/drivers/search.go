@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -68,7 +69,8 @@ func (s *Service) buildSearchQuery(db *gorm.DB, search Search) *gorm.DB {
 		Select(`users.id, users.name, vehicle, number_plate, rating_avg, rating_count,
 			search_position[1] AS lat, search_position[0] AS lng`).
 		Joins("JOIN users ON users.id = user_id AND users.role = 'driver' AND users.erased_at IS NULL").
-		Where("verified AND ?::text = ANY (services)", service)
+		// The service is a literal, so that PostgreSQL's cached plan uses the index that suits its number of drivers.
+		Where("verified AND services @> " + pq.QuoteLiteral("{"+string(service)+"}"))
 	if len(search.ExcludedIDs) > 0 {
 		query = query.Where("user_id NOT IN ?", search.ExcludedIDs)
 	}

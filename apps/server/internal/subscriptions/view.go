@@ -57,7 +57,7 @@ func (s *Service) buildResponse(ctx context.Context, row subscription) (openapi.
 
 	err = db.Raw(`
 		SELECT id AS booking_id, scheduled_for FROM bookings
-		WHERE subscription_id = ? AND status IN ('pending', 'assigned')
-		ORDER BY scheduled_for LIMIT 1`, row.ID).Scan(&response.UpcomingPickup).Error
+		WHERE customer_id = ? AND is_open AND subscription_id = ? AND status IN ('pending', 'assigned')
+		ORDER BY scheduled_for LIMIT 1`, row.CustomerID, row.ID).Scan(&response.UpcomingPickup).Error
 	return response, err
 }
