@@ -33,7 +33,7 @@ func Open(ctx context.Context, settings config.Database) (*gorm.DB, error) {
 	connectionConfig.ConnectTimeout = connectTimeout
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configureCodecs))
 	pool.SetMaxOpenConns(settings.PoolSize)
 	pool.SetMaxIdleConns(settings.PoolSize)
 	pool.SetConnMaxLifetime(connectionMaxLifetime)
@@ -49,10 +49,15 @@ func Open(ctx context.Context, settings config.Database) (*gorm.DB, error) {
 	})
 }
 
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
+func configureCodecs(_ context.Context, connection *pgx.Conn) error {
+	for _, dataType := range []*pgtype.Type{
+		{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}},
+		// Ids and amounts reach the driver as text, and converting them to binary takes a tenth of a checkout's CPU time.
+		{Name: "uuid", OID: pgtype.UUIDOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}},
+		{Name: "numeric", OID: pgtype.NumericOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.NumericCodec{}}},
+	} {
+		connection.TypeMap().RegisterType(dataType)
+	}
 	return nil
 }
 
