@@ -82,3 +82,15 @@ export function buildCard(overrides: Partial<Schemas['SavedCard']> = {}): Schema
     ...overrides,
   };
 }
+
+export function buildDriver(overrides: Partial<Schemas['Driver']> = {}): Schemas['Driver'] {
+  return {
+    verified: true,
+    online: true,
+    vehicle: 'Aboboyaa',
+    services: ['rubbish'],
+    ratingAvg: 4.9,
+    ratingCount: 212,
+    ...overrides,
+  };
+}

@@ -6,6 +6,7 @@ import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { socket } from '../../api/socket';
 import type { Schemas } from '../../api/types';
+import { createSerialTask } from '../../lib/createSerialTask';
 import { createUserStore } from '../../stores/createUserStore';
 import { useSessionStore } from '../../stores/session';
 import { showToast } from '../../ui';
@@ -30,9 +31,7 @@ async function sendDeviceToken(): Promise<void> {
 }
 
 /** Never rejects: the next connection tries again, and socket alerts cover the time between. */
-export async function registerDeviceToken(): Promise<void> {
-  await Promise.allSettled([sendDeviceToken()]);
-}
+export const registerDeviceToken = createSerialTask(() => sendDeviceToken().catch(() => undefined));
 
 export async function requestAlertPermission(): Promise<PermissionState> {
   const permission = await getAdapters().notifications.requestPermission();

@@ -1,0 +1,46 @@
+import { buildBooking } from '../../../test/builders';
+import { errorMessages } from '../../api/errorMessages';
+import { applyStageChanges, getStartObstacle, isCashJob, sortJobs } from './stages';
+
+const NOW = Date.parse('2027-01-11T09:00:00Z');
+
+test.each([
+  ['en_route', 'arrived'],
+  ['in_progress', 'in_progress'],
+  ['failed', 'failed'],
+] as const)('a job in %s with an unsent arrival shows as %s', (status, expectedStatus) => {
+  const job = applyStageChanges(buildBooking({ status }), [
+    { bookingId: 'booking-1', status: 'arrived' },
+  ]);
+  expect(job.status).toBe(expectedStatus);
+});
+
+test.each([
+  ['2027-01-11T11:00:00Z', undefined],
+  ['2027-01-11T11:00:01Z', errorMessages.start_too_early],
+])('at 09:00, a job scheduled for %s has the obstacle %s', (scheduledFor, expected) => {
+  expect(getStartObstacle(buildBooking({ status: 'assigned', scheduledFor }), [], NOW)).toBe(
+    expected,
+  );
+});
+
+test('a job cannot start while another is under way', () => {
+  const otherJob = buildBooking({ id: 'booking-2', status: 'arrived' });
+  expect(getStartObstacle(buildBooking({ status: 'assigned' }), [otherJob], NOW)).toBe(
+    errorMessages.driver_busy,
+  );
+});
+
+test('lists the job under way first, then the earliest', () => {
+  const jobs = [
+    buildBooking({ id: 'later', status: 'assigned', scheduledFor: '2027-01-12T09:00:00Z' }),
+    buildBooking({ id: 'earlier', status: 'assigned' }),
+    buildBooking({ id: 'live', status: 'en_route', scheduledFor: '2027-01-11T09:00:00Z' }),
+  ];
+  expect(sortJobs(jobs).map(({ id }) => id)).toEqual(['live', 'earlier', 'later']);
+});
+
+test('a cash job with a total of zero has nothing to collect', () => {
+  const payment = { id: 'payment-1', method: 'cash', status: 'pending' } as const;
+  expect(isCashJob(buildBooking({ payment, totalGhs: '0.00' }))).toBe(false);
+});
