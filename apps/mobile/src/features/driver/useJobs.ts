@@ -38,6 +38,9 @@ export function useJob(bookingId: string): { job?: Booking; query: UseQueryResul
   const jobsQuery = useJobsQuery();
   const changes = useStageQueue((state) => state.changes);
   const listedJob = jobsQuery.data?.find((job) => job.id === bookingId);
-  const job = (jobsQuery.dataUpdatedAt > query.dataUpdatedAt && listedJob) || query.data;
+  // An offer that a newer list lacks has moved on, and the customer's details go with it.
+  const detailedJob = query.data?.status === 'pending' ? undefined : query.data;
+  const isListNewer = jobsQuery.dataUpdatedAt > query.dataUpdatedAt;
+  const job = isListNewer ? (listedJob ?? detailedJob) : query.data;
   return { job: job && applyStageChanges(job, changes), query };
 }
