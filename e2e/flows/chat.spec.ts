@@ -84,7 +84,7 @@ test('an open chat becomes read-only 24 hours after completion', async ({ server
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
   await openChat(page, 'driver');
   await driver.advanceBooking(booking.id, 'completed');
-  await expectText(page, 'Completed ·');
+  await expect(page.getByRole('button', { name: 'Thank you' })).toBeVisible();
 
   await server.advanceClock({ hours: 24, minutes: 1 });
   await page.clock.fastForward('00:31');

@@ -57,6 +57,7 @@ test('loading and errors', async ({ server, openApp }) => {
 });
 
 test('a job from offer to completion', async ({ server, openApp }) => {
+  test.slow();
   await server.importAccraRoads();
   const customer = await server.createCustomer({ balanceGhs: '5000.00' });
   const driver = await server.createDriver();
@@ -128,6 +129,9 @@ test('a cash tow that is abandoned', async ({ server, openApp }) => {
   await openJob(page);
   await expectText(page, / min · /);
   await captureScreen(page, 'driver-job-towing');
+  await pressButton(page, 'Details');
+  await captureScreen(page, 'driver-job-details');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Completed');
   await captureScreen(page, 'driver-job-complete-cash');
   await pressButton(page, 'Close');

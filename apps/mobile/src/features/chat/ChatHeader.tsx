@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
+import { getFirstName } from '../../lib/names';
 import { useIsOnline } from '../../stores/connection';
 import { Avatar, callPhone, Header, IconButton } from '../../ui';
-import { isLive, statusLabels } from '../bookings';
-import { describeBooking } from '../services';
+import { isLive, statusLabels, useTrackingQuery, useTrackingUpdates } from '../bookings';
+
+// A longer name would wrap and take room from the messages.
+const MAX_TITLE_LENGTH = 16;
 
 interface ChatHeaderProps {
   booking: Schemas['Booking'];
@@ -13,13 +16,14 @@ interface ChatHeaderProps {
 export function ChatHeader({ booking, contact }: ChatHeaderProps): ReactElement {
   const isOnline = useIsOnline();
   const { name, phone } = contact ?? {};
+  useTrackingUpdates(booking.id);
+  const etaMinutes = useTrackingQuery(booking.id).data?.etaMinutes;
+  const estimate = isLive(booking.status) && etaMinutes ? ` · ${etaMinutes} min` : '';
   const onlineColor = isLive(booking.status) ? 'success' : 'textSecondary';
   return (
     <Header
-      title={name ?? 'Chat'}
-      subtitle={
-        isOnline ? `${statusLabels[booking.status]} · ${describeBooking(booking)}` : 'Offline'
-      }
+      title={name && name.length > MAX_TITLE_LENGTH ? getFirstName(name) : (name ?? 'Chat')}
+      subtitle={isOnline ? statusLabels[booking.status] + estimate : 'Offline'}
       subtitleColor={isOnline ? onlineColor : 'warning'}
       leading={name ? <Avatar name={name} size={42} /> : undefined}
       trailing={

@@ -67,7 +67,7 @@ export function OutgoingBubble({ message }: { message: OutgoingMessage }): React
       <Bubble
         isOwn
         text={text}
-        photo={photoUri && <Image source={photoUri} alt="Your photo" style={styles.photo} />}
+        photo={photoUri && <Image source={photoUri} accessibilityLabel="Your photo" style={styles.photo} />}
         caption={isSending ? 'Sending…' : 'Not sent'}
         captionIcon={isSending ? undefined : 'alert-circle'}
       />

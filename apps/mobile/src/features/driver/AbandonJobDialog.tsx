@@ -9,12 +9,7 @@ import { storeJob } from './queries';
 import { flushStageQueue } from './stageQueue';
 
 const MAX_REASON_CHARACTERS = 300;
-const COMMON_REASONS = [
-  'Vehicle broke down',
-  'Can’t reach the customer',
-  'Road is blocked',
-  'Load is too big',
-];
+const COMMON_REASONS = ['Vehicle broke down', 'Nobody there', 'Road is blocked', 'Load is too big'];
 
 const abandonSchema = z.object({
   reason: z

@@ -67,7 +67,7 @@ export function CompleteJobSheet({
       <PhotoPicker onPick={setPhotoUri} hideSources={photoUri !== undefined}>
         {photoUri ? (
           <Row gap="none">
-            <Image source={photoUri} alt="Proof photo" style={styles.photo} />
+            <Image source={photoUri} accessibilityLabel="Proof photo" style={styles.photo} />
             <IconButton
               variant="plain"
               icon="trash-outline"

@@ -15,11 +15,14 @@ export function CustomerCard({ job }: { job: Schemas['Booking'] }): ReactElement
     <Card>
       <Row gap="sm">
         <Column fill gap="none">
-          <Text variant="bodyStrong">{name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {describeBooking(job)}
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {name}
           </Text>
-          {!isEnded(job.status) && (
+          {isEnded(job.status) ? (
+            <Text variant="caption" color="textSecondary">
+              {describeBooking(job)}
+            </Text>
+          ) : (
             <Text variant="captionStrong" color={isCash ? 'warning' : 'success'}>
               {isCash ? `Collect ${formatAmount(job.totalGhs)} in cash` : 'Paid, collect nothing'}
             </Text>

@@ -23,7 +23,7 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactEleme
         <EmptyState
           icon="swap-horizontal"
           title="This offer has moved on"
-          message="It’s no longer with you. Stay online for the next one."
+          message="Stay online for the next one."
           action={{ label: 'Back to jobs', onPress: () => openTab('Jobs') }}
         />
       ) : (

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { sizes } from '../../theme';
-import { Card, Chip, EmptyState, Row, SectionLabel, Touchable, useAnnouncement } from '../../ui';
+import { Card, EmptyState, SectionLabel, Touchable, useAnnouncement } from '../../ui';
 import { BookingRow } from '../bookings';
 import { describeBooking } from '../services';
-import { JobSummary } from './JobSummary';
 import { summarizeJob } from './jobText';
 import { OfferActions } from './OfferActions';
 import { OfferCountdown } from './OfferCountdown';
+import { OfferSummary } from './OfferSummary';
 
 type Booking = Schemas['Booking'];
 
@@ -23,7 +23,7 @@ function OfferCard({ offer, onOpen }: { offer: Booking; onOpen: () => void }): R
         onPress={onOpen}
         style={styles.summary}
       >
-        <JobSummary job={offer} />
+        <OfferSummary offer={offer} />
       </Touchable>
       <OfferActions bookingId={offer.id} onAccepted={offer.scheduledFor ? undefined : onOpen} />
     </Card>
@@ -48,7 +48,7 @@ export function JobList({ jobs, driver }: JobListProps): ReactElement {
         title={driver.online ? 'Waiting for requests' : 'No jobs right now'}
         message={
           driver.online
-            ? 'We’ll alert you as soon as a customer books you.'
+            ? 'We’ll alert you when someone books.'
             : 'Go online when you’re ready to work.'
         }
       />
@@ -60,18 +60,12 @@ export function JobList({ jobs, driver }: JobListProps): ReactElement {
       ))}
       {acceptedJobs.length > 0 && <SectionLabel>Your jobs</SectionLabel>}
       {acceptedJobs.map((job) => (
-        <Fragment key={job.id}>
-          <BookingRow booking={job} subtitle={summarizeJob(job)} onPress={() => openJob(job)} />
-          {job.unreadMessageCount > 0 && (
-            <Row justify="flex-end" style={styles.unread}>
-              <Chip
-                icon="chatbubble-ellipses"
-                label={`${job.unreadMessageCount} unread`}
-                onPress={() => navigation.navigate('Chat', { bookingId: job.id })}
-              />
-            </Row>
-          )}
-        </Fragment>
+        <BookingRow
+          key={job.id}
+          booking={job}
+          subtitle={summarizeJob(job)}
+          onPress={() => openJob(job)}
+        />
       ))}
     </>
   );
@@ -79,5 +73,4 @@ export function JobList({ jobs, driver }: JobListProps): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  unread: { marginTop: -10 },
 });

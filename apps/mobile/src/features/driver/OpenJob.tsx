@@ -14,11 +14,11 @@ import {
 import { isLive, LiveRouteMap, statusLabels, StatusTimeline } from '../bookings';
 import { CustomerCard } from './CustomerCard';
 import { JobAddress } from './JobAddress';
-import { JobFacts } from './JobFacts';
-import { JobSummary } from './JobSummary';
+import { JobDetailsRow } from './JobDetailsRow';
 import { LocationBanner } from './LocationBanner';
 import { OfferActions } from './OfferActions';
 import { OfferCountdown } from './OfferCountdown';
+import { OfferSummary } from './OfferSummary';
 import { StageActions } from './StageActions';
 import { useStageQueue } from './stageQueue';
 import { getDestination, nextStages } from './stages';
@@ -61,10 +61,10 @@ export function OpenJob({ job }: { job: Schemas['Booking'] }): ReactElement {
       <UnsentChangesBanner bookingId={job.id} />
       {refusal?.bookingId === job.id && <Banner tone="error" message={refusal.message} />}
       {isLive(job.status) && <LocationBanner hasLiveJob />}
-      {!nextStage && <JobSummary job={job} />}
+      {!nextStage && <OfferSummary offer={job} />}
       <JobAddress job={job} />
-      <CustomerCard job={job} />
-      <JobFacts job={job} />
+      {(nextStage || job.unreadMessageCount > 0) && <CustomerCard job={job} />}
+      <JobDetailsRow job={job} />
     </MapScreen>
   );
 }

@@ -1,18 +1,54 @@
 import type { Schemas } from '../../api/types';
-import { formatDateTime } from '../../lib/dates';
+import { formatDateTime, formatDay, formatTime } from '../../lib/dates';
 import { formatDistance } from '../../lib/distance';
+import { describeBooking } from '../services';
 
 type Booking = Schemas['Booking'];
 
-/** "Osu · 1.2 km · Now". The area is the last part of the address. */
-export function summarizeJob({ location, driverDistanceMeters, scheduledFor }: Booking): string {
-  return [
-    location.addressText.split(',').at(-1)?.trim(),
-    driverDistanceMeters !== undefined && formatDistance(driverDistanceMeters),
-    scheduledFor ? formatDateTime(scheduledFor) : 'Now',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+function formatStartTime({ scheduledFor }: Booking): string {
+  if (!scheduledFor) return 'Now';
+  return formatDay(scheduledFor) === 'Today'
+    ? formatTime(scheduledFor)
+    : formatDateTime(scheduledFor);
+}
+
+/** The last part of the address. */
+function getArea({ location }: Booking): string | undefined {
+  return location.addressText.split(',').at(-1)?.trim();
+}
+
+function joinParts(parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "Osu · 1.2 km · Now" */
+export function summarizeOffer(offer: Booking): string {
+  const meters = offer.driverDistanceMeters;
+  return joinParts([
+    getArea(offer),
+    meters !== undefined && formatDistance(meters),
+    formatStartTime(offer),
+  ]);
+}
+
+/** "Osu · 2:00 pm · 1 unread" */
+export function summarizeJob(job: Booking): string {
+  const { unreadMessageCount } = job;
+  return joinParts([
+    getArea(job),
+    formatStartTime(job),
+    unreadMessageCount > 0 && `${unreadMessageCount} unread`,
+  ]);
+}
+
+/** "Towing · Silver Corolla · 2 photos" */
+export function summarizeLoad(job: Booking): string {
+  const { details, photos } = job;
+  return joinParts([
+    describeBooking(job),
+    details.vehicleDescription ?? details.goodsDescription,
+    photos.length > 0 && `${photos.length} ${photos.length === 1 ? 'photo' : 'photos'}`,
+  ]);
 }
 
 export function formatJobCount(jobCount: number): string {
@@ -22,7 +58,7 @@ export function formatJobCount(jobCount: number): string {
 export const endReasonTexts: Record<Schemas['EndReason'], string> = {
   customer_cancelled: 'The customer cancelled this booking.',
   no_driver_accepted: 'The offer ran out before it was accepted.',
-  driver_abandoned: 'You ended this job. The customer pays nothing.',
+  driver_abandoned: 'You ended this job.\nThe customer pays nothing.',
   driver_overdue: 'The job wasn’t started on time, so we cancelled it.',
   driver_unresponsive: 'Your location stopped updating, so we ended the job.',
   driver_suspended: 'Your driver account was put on hold, so we ended the job.',
