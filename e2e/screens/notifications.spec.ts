@@ -1,7 +1,8 @@
 import { arrangeBooking } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
-import { expectText, pressButton } from '../support/driver';
+import { expectText } from '../support/driver';
 import { test } from '../support/fixtures';
+import { openInbox } from '../support/inbox';
 import { captureLoadStates } from '../support/loadStates';
 
 test('a full inbox', async ({ server, openApp }) => {
@@ -13,7 +14,7 @@ test('a full inbox', async ({ server, openApp }) => {
   await driver.advanceBooking(id, 'assigned');
   await driver.sendRequest('POST', `/bookings/${id}/abandon`, { reason: 'Vehicle broke down' });
   const page = await openApp({ user: customer, deviceAccess: { notifications: 'granted' } });
-  await pressButton(page, /^Notifications, \d unread/);
+  await openInbox(page);
   await expectText(page, 'Refund issued');
   await captureScreen(page, 'notifications-inbox-list');
   await page.context().setOffline(true);
@@ -26,9 +27,8 @@ test('an empty inbox with notifications blocked', async ({ server, openApp }) =>
     user: await server.createCustomer(),
     deviceAccess: { notifications: 'blocked' },
   });
-  const openInbox = () => page.getByRole('button', { name: 'Notifications' }).first().click();
-  await openInbox();
+  await openInbox(page);
   await expectText(page, 'Nothing new yet');
   await captureScreen(page, 'notifications-inbox-empty');
-  await captureLoadStates(page, 'notifications-inbox', '/notifications', openInbox);
+  await captureLoadStates(page, 'notifications-inbox', '/notifications', () => openInbox(page));
 });
