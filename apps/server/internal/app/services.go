@@ -45,7 +45,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 		DB: db, Clock: clock, Logger: a.logger, Broker: broker, PushSender: dependencies.PushSender,
 	}
 	if relay := a.settings.PushRelay; relay.URL != "" {
-		s.Notifications.PushSender = &notifications.RelayClient{DB: db, URL: relay.URL, IOSTopic: relay.IOSTopic}
+		s.Notifications.PushSender = &notifications.RelayClient{DB: db, Clock: clock, URL: relay.URL, IOSTopic: relay.IOSTopic}
 	}
 	s.Accounts = &accounts.Service{
 		DB: db, Clock: clock, Limiter: limiter, MailSender: dependencies.MailSender, Logger: a.logger, Broker: broker,

@@ -13,6 +13,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
 	"soako/internal/openapi"
@@ -31,6 +32,7 @@ var invalidTokenPattern = regexp.MustCompile(
 // RelayClient is the PushSender for a gorush server at URL. IOSTopic is the app's bundle identifier.
 type RelayClient struct {
 	DB       *gorm.DB
+	Clock    clockwork.Clock
 	URL      string
 	IOSTopic string
 }
@@ -45,6 +47,13 @@ type relayEntry struct {
 	Sound    string         `json:"sound,omitempty"`
 	Priority string         `json:"priority"`
 	Data     map[string]any `json:"data"`
+	// Expiration is the Unix time until which APNs keeps trying a phone that is off. Android.TTL does that for FCM.
+	Expiration int64              `json:"expiration,omitempty"`
+	Android    relayAndroidConfig `json:"android,omitzero"`
+}
+
+type relayAndroidConfig struct {
+	TTL string `json:"ttl"`
 }
 
 type relayResponse struct {
@@ -104,11 +113,14 @@ func (c *RelayClient) buildEntry(device deviceToken, title, body string, data ma
 	entry := relayEntry{
 		ID: device.SessionID.String(), Tokens: []string{device.Token}, Title: title, Message: body, Priority: "high",
 	}
+	lifetime := getLifetime(openapi.NotificationType(data["type"]))
 	if device.Platform == openapi.DevicePlatformIos {
+		entry.Expiration = c.Clock.Now().Add(lifetime).Unix()
 		entry.Platform, entry.Topic, entry.Sound = relayPlatformIOS, c.IOSTopic, "default"
 		entry.Data = map[string]any{"body": data}
 		return entry
 	}
+	entry.Android.TTL = fmt.Sprintf("%.0fs", lifetime.Seconds())
 	encodedData, _ := json.Marshal(data) // A map of strings always encodes.
 	entry.Platform, entry.Data = relayPlatformAndroid, map[string]any{"body": string(encodedData)}
 	return entry

@@ -88,10 +88,11 @@ func TestRelay_GetsAnEntryInEachPlatformsFormat(t *testing.T) {
 	require.ElementsMatch(t, []apitest.Object{
 		apitest.Merge(common, apitest.Object{
 			"platform": 1.0, "tokens": []any{"iphone"}, "topic": "com.soako.app", "sound": "default",
-			"data": apitest.Object{"body": apitest.Object{"notificationId": id, "type": "driver_arrived"}},
+			"expiration": float64(apitest.StartTime.Add(10 * time.Minute).Unix()),
+			"data":       apitest.Object{"body": apitest.Object{"notificationId": id, "type": "driver_arrived"}},
 		}),
 		apitest.Merge(common, apitest.Object{
-			"platform": 2.0, "tokens": []any{"pixel"},
+			"platform": 2.0, "tokens": []any{"pixel"}, "android": apitest.Object{"ttl": "600s"},
 			"data": apitest.Object{"body": `{"notificationId":"` + id + `","type":"driver_arrived"}`},
 		}),
 	}, actual)
