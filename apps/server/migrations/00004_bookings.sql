@@ -1,4 +1,8 @@
 -- +goose Up
+-- Rounds to about 500 m, so a search cannot locate the home of a driver who has stopped working.
+CREATE FUNCTION round_position(lng double precision, lat double precision) RETURNS point IMMUTABLE
+    RETURN point(round(lng / 0.0045) * 0.0045, round(lat / 0.0045) * 0.0045);
+
 CREATE TABLE drivers (
     user_id      uuid PRIMARY KEY REFERENCES users,
     verified     boolean NOT NULL DEFAULT false,
@@ -11,11 +15,7 @@ CREATE TABLE drivers (
     location_at  timestamptz,
     rating_avg   double precision NOT NULL DEFAULT 0 CHECK (rating_avg BETWEEN 0 AND 5),
     rating_count integer NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
-    -- (lng, lat). An offline driver's is rounded to about 500 m, so a search cannot locate their home.
-    search_position point GENERATED ALWAYS AS (CASE
-        WHEN online THEN point(lng, lat)
-        ELSE point(round(lng / 0.0045) * 0.0045, round(lat / 0.0045) * 0.0045)
-    END) STORED,
+    search_position point GENERATED ALWAYS AS (CASE WHEN online THEN point(lng, lat) ELSE round_position(lng, lat) END) STORED,
     CONSTRAINT drivers_whole_position CHECK (num_nulls(lat, lng, location_at) IN (0, 3))
 );
 CREATE INDEX drivers_search_now ON drivers USING gist (search_position) WHERE verified AND online;

@@ -10,6 +10,9 @@ import (
 	"soako/internal/openapi"
 )
 
+// MaxCurrentPositionAge is how long a position counts as where the driver is now.
+const MaxCurrentPositionAge = 15 * time.Minute
+
 // A timestamp further in the future would make every correctly stamped position look out of order.
 const maxClockSkew = time.Minute
 

@@ -21,7 +21,6 @@ const (
 	// The index orders by degrees, which in Ghana differs from the order by metres by up to 2%.
 	candidateCount = maxResultCount + 5
 
-	maxPositionAgeForNow       = 15 * time.Minute
 	maxPositionAgeForScheduled = 7 * 24 * time.Hour
 )
 
@@ -65,9 +64,13 @@ func (s *Service) buildSearchQuery(db *gorm.DB, search Search) *gorm.DB {
 	if service == openapi.ServiceContactless {
 		service = openapi.ServiceRubbish
 	}
+	oldestCurrentTime := s.Clock.Now().Add(-MaxCurrentPositionAge)
 	query := db.Table("drivers").
-		Select(`users.id, users.name, vehicle, number_plate, rating_avg, rating_count,
-			search_position[1] AS lat, search_position[0] AS lng`).
+		Select("users.id, users.name, vehicle, number_plate, rating_avg, rating_count, shown[1] AS lat, shown[0] AS lng").
+		// A driver who closes the app stays online, so an old position is rounded like an offline driver's.
+		Joins(`CROSS JOIN LATERAL (SELECT CASE
+			WHEN location_at >= ? THEN search_position ELSE round_position(drivers.lng, drivers.lat) END AS shown) AS position`,
+			oldestCurrentTime).
 		Joins("JOIN users ON users.id = user_id AND users.role = 'driver' AND users.erased_at IS NULL").
 		// The service is a literal, so that PostgreSQL's cached plan uses the index that suits its number of drivers.
 		Where("verified AND services @> " + pq.QuoteLiteral("{"+string(service)+"}"))
@@ -78,8 +81,7 @@ func (s *Service) buildSearchQuery(db *gorm.DB, search Search) *gorm.DB {
 		return query.Where("location_at >= ?", s.Clock.Now().Add(-maxPositionAgeForScheduled))
 	}
 	return query.Where(`online AND location_at >= ? AND NOT EXISTS (
-		SELECT FROM bookings WHERE driver_id = user_id AND status IN ('en_route', 'arrived', 'in_progress'))`,
-		s.Clock.Now().Add(-maxPositionAgeForNow))
+		SELECT FROM bookings WHERE driver_id = user_id AND status IN ('en_route', 'arrived', 'in_progress'))`, oldestCurrentTime)
 }
 
 func findWithinRadius(query *gorm.DB, center geo.Point) ([]AvailableDriver, error) {

@@ -71,6 +71,9 @@ func (s *Service) GetTracking(ctx context.Context, userID, bookingID uuid.UUID) 
 	}
 
 	switch {
+	case booking.EnRouteAt != nil && booking.EnRouteAt.Sub(position.At) > drivers.MaxCurrentPositionAge:
+		// The position is where the driver last stopped working, which may be their home.
+		return openapi.Tracking{}, nil
 	case job != nil && job.ID == bookingID:
 		route, err := s.refreshRoute(ctx, *job, position)
 		return buildTracking(&position, route), err

@@ -99,6 +99,19 @@ func TestListAvailableDrivers_RoundsPositionOfOfflineDriver(t *testing.T) {
 	assert.Equal(t, available[0].DistanceMeters, available[1].DistanceMeters)
 }
 
+func TestListAvailableDrivers_RoundsPositionOfDriverWhoStoppedReportingWhileOnline(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	server.CreateDriver(apitest.Object{"lat": 5.5695, "lng": -0.1815})
+	server.CreateDriver(apitest.Object{"lat": 5.5725, "lng": -0.1785})
+	server.Clock.Advance(16 * time.Minute)
+
+	available := listDriversNearOsu(t, server, true)
+
+	require.Len(t, available, 2)
+	assert.Equal(t, available[0].DistanceMeters, available[1].DistanceMeters)
+}
+
 func TestStorePosition_FutureTimestampDoesNotBlockLaterPositions(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)

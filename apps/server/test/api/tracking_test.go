@@ -169,6 +169,16 @@ func TestGetTracking_SharesThePositionOnlyFromEnRouteToInProgress(t *testing.T) 
 	}
 }
 
+func TestGetTracking_WithholdsAPositionFromLongBeforeTheJob(t *testing.T) {
+	t.Parallel()
+	server, job := startServerWithJob(t, openapi.BookingStatusAssigned)
+	server.Clock.Advance(time.Hour)
+
+	job.Driver.AdvanceBooking(job.ID, openapi.BookingStatusEnRoute)
+
+	require.Equal(t, openapi.Tracking{}, job.Customer.GetTracking(job.ID))
+}
+
 func TestGetTracking_GivesTheDriverARouteBeforeTheJobStarts(t *testing.T) {
 	t.Parallel()
 	_, job := startServerWithJob(t, openapi.BookingStatusAssigned)
