@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { usePlacesQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/routes';
 import { updateDraft } from '../../stores/bookingDraft';
 import { useUser } from '../../stores/session';
-import { Button, Chip, IconButton, Row, Text, TextField } from '../../ui';
+import { Button, Chip, DiscardGuard, IconButton, Row, Text, TextField } from '../../ui';
 import { PinAddress } from '../places/PinAddress';
 import { PinMapScreen } from '../places/PinMapScreen';
 import { getPlaceIcon } from '../places/placeIcon';
@@ -25,7 +25,18 @@ export function LocationPickerScreen({
   const signUpLocation = useUser().location;
   const current = plan[target];
   const pin = useLocationPin(current ?? plan.pickup ?? signUpLocation);
-  const [landmark, setLandmark] = useState(current?.placeId ? '' : (current?.landmark ?? ''));
+  const initialLandmark = current?.placeId ? '' : (current?.landmark ?? '');
+  const [landmark, setLandmark] = useState(initialLandmark);
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  const locateCustomer = useEffectEvent(() => {
+    if (!plan.pickup && target === 'pickup') pin.locate();
+  });
+  useEffect(() => locateCustomer(), []);
+  // Leaves only after a render has turned DiscardGuard off.
+  useEffect(() => {
+    if (isConfirmed) navigation.goBack();
+  }, [isConfirmed, navigation]);
 
   const { location } = pin;
   const isAtPin = (point: { lat: number; lng: number } | undefined): boolean =>
@@ -38,7 +49,7 @@ export function LocationPickerScreen({
   const confirmLocation = (): void => {
     const oneOffLocation = { ...location, landmark: landmark.trim() || undefined };
     updateDraft({ [target]: selectedPlace ? toPlanLocation(selectedPlace) : oneOffLocation });
-    navigation.goBack();
+    setIsConfirmed(true);
   };
 
   return (
@@ -94,6 +105,7 @@ export function LocationPickerScreen({
           onChangeText={setLandmark}
         />
       )}
+      <DiscardGuard enabled={landmark !== initialLandmark && !isConfirmed} />
     </PinMapScreen>
   );
 }

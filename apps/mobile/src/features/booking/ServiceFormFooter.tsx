@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { isTransientError } from '../../api/ApiError';
 import { useIsUploadingPhoto } from '../../api/media';
+import { usePlacesQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
 import { formatAmount } from '../../lib/money';
 import { useIsOnline } from '../../stores/connection';
@@ -20,6 +21,8 @@ export function ServiceFormFooter({
   const { data: quote, error, isLoading, refetch } = quoteQuery;
   const isOnline = useIsOnline();
   const isUploading = useIsUploadingPhoto();
+  // Continuing without the default place would ask for a location that is already saved.
+  const isLoadingPlaces = usePlacesQuery().isLoading;
   const isRefused = error !== null && !isTransientError(error);
   return (
     <>
@@ -43,7 +46,7 @@ export function ServiceFormFooter({
         <Column fill>
           <Button
             label={isUploading ? 'Sending photo' : 'Choose a driver'}
-            loading={isUploading}
+            loading={isUploading || isLoadingPlaces}
             disabled={!isOnline || isRefused}
             onPress={onContinue}
           />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useConfigQuery } from '../../api/queries';
 import { useIsOnline } from '../../stores/connection';
 import { radii } from '../../theme';
@@ -42,7 +43,11 @@ export function SavedCardsScreen(): ReactElement {
     >
       <QueryState
         query={cardsQuery}
-        skeleton={<Skeleton height={172} radius={radii.card} />}
+        skeleton={
+          <View accessible role="progressbar" aria-label="Loading">
+            <Skeleton height={172} radius={radii.card} />
+          </View>
+        }
         empty={
           <EmptyState
             icon="card"

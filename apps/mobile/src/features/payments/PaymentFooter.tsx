@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useIsOnline } from '../../stores/connection';
-import { Button, ErrorBanner, Footnote, OfflineBanner } from '../../ui';
+import { Banner, Button, ErrorBanner, Footnote, OfflineBanner } from '../../ui';
 import { paymentMethods } from './paymentLabels';
 import { PendingPaymentBanner } from './PendingPaymentBanner';
 import { isPaymentPending, useTrackedPayment } from './queries';
-import { useIsSendingPayment } from './sendPayment';
+import { useIsRetryingPayment, useIsSendingPayment } from './sendPayment';
 import type { PaymentForm } from './usePaymentForm';
 
 interface PaymentFooterProps {
@@ -25,17 +25,20 @@ export function PaymentFooter({
   const { option } = payment;
   const isOnline = useIsOnline();
   const isSending = useIsSendingPayment() || payment.isPending;
+  const isRetrying = useIsRetryingPayment();
   const trackedPayment = useTrackedPayment();
   const hasOpenPayment = trackedPayment !== undefined && isPaymentPending(trackedPayment);
   return (
     <>
-      <OfflineBanner
-        message={
-          isSending
-            ? 'Connection lost. We’ll keep trying, and you can only be charged once.'
-            : 'You need a connection to pay.'
-        }
-      />
+      {isRetrying ? (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          message="Connection lost. We’ll keep trying, and you can only be charged once."
+        />
+      ) : (
+        <OfflineBanner message="You need a connection to pay." />
+      )}
       {hasOpenPayment && <PendingPaymentBanner />}
       {isOnline && !isSending && (notice ?? <ErrorBanner error={payment.error} />)}
       {option && (

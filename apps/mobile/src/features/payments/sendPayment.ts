@@ -12,7 +12,13 @@ const RETRY_DELAY_MS = 2000;
 // After this timeout, only the customer repeats the request.
 const RETRY_WINDOW_MS = 60_000;
 
-const useSubmissionStore = create<{ activeSubmission?: Promise<void> }>(() => ({}));
+interface SubmissionState {
+  activeSubmission?: Promise<void>;
+  /** The active submission has had at least one attempt without an answer. */
+  isRetrying?: boolean;
+}
+
+const useSubmissionStore = create<SubmissionState>(() => ({}));
 
 /** False once the session that sent the request has ended. */
 function isCurrentKey(idempotencyKey: string): boolean {
@@ -29,6 +35,7 @@ async function postWithRetries(
       return await sendJson('post', path, body, { 'Idempotency-Key': idempotencyKey });
     } catch (error) {
       if (!hasErrorCode(error, 'network')) throw error;
+      useSubmissionStore.setState({ isRetrying: true });
       await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
       if (Date.now() > deadline || !isCurrentKey(idempotencyKey)) throw error;
     }
@@ -68,13 +75,15 @@ async function submitPayment(request: PaymentRequest): Promise<void> {
 export function sendPayment(request: PaymentRequest): Promise<void> {
   const activeSubmission =
     useSubmissionStore.getState().activeSubmission ??
-    submitPayment(request).finally(() =>
-      useSubmissionStore.setState({ activeSubmission: undefined }),
-    );
+    submitPayment(request).finally(() => useSubmissionStore.setState({}, true));
   useSubmissionStore.setState({ activeSubmission });
   return activeSubmission;
 }
 
 export function useIsSendingPayment(): boolean {
   return useSubmissionStore((state) => state.activeSubmission !== undefined);
+}
+
+export function useIsRetryingPayment(): boolean {
+  return useSubmissionStore((state) => state.isRetrying === true);
 }

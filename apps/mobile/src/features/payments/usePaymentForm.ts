@@ -67,7 +67,7 @@ export function usePaymentForm({
   const phone = formatPhoneNumber(lastMobileMoney?.phone ?? user.phone ?? '');
 
   const [selectedKey, selectOption] = useState(initialOption);
-  // After a new card was saved, it is the first card in the list.
+  // Once a card has been saved, the default saved card is preset instead of another new one.
   const lastKey = lastChoice?.saveCard ? options.find((other) => other.savedCardId) : undefined;
   const option = chooseOption(options, selectedKey ?? lastKey ?? lastChoice);
   const needsContactPhone = option?.method === 'cash' && !user.phone;

@@ -52,7 +52,7 @@ export function WalletScreen(): ReactElement {
           <EmptyState
             icon="wallet"
             title="No transactions yet"
-            message="Top up once, then pay for any booking in one tap."
+            message="Top up once, then pay in one tap."
           />
         }
       />
