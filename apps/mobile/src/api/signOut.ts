@@ -1,4 +1,4 @@
-import { endSession, useSessionStore } from '../stores/session';
+import { revokeSession, useSessionStore } from '../stores/session';
 import { api } from './client';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
@@ -9,6 +9,5 @@ export async function signOut(): Promise<void> {
   // Otherwise customers could book the driver until the last position grows stale.
   if (useSessionStore.getState().user?.role === 'driver')
     await Promise.allSettled([api.put('/driver/availability', { online: false }, options)]);
-  await Promise.allSettled([api.post('/auth/sign-out', undefined, options)]);
-  await endSession('signed_out');
+  await revokeSession(() => Promise.allSettled([api.post('/auth/sign-out', undefined, options)]));
 }

@@ -22,6 +22,8 @@ export const useSessionStore = create<SessionState>(() => ({
   endReason: null,
 }));
 
+let isRevokingSession = false;
+
 const cleanups: (() => unknown)[] = [];
 
 /** Every store that holds a user's data registers its reset here, at module scope. */
@@ -52,13 +54,28 @@ export async function updateSessionUser(user: Schemas['User']): Promise<void> {
 }
 
 /** Removes the session and all of its data from this phone. */
-export async function endSession(endReason: EndReason): Promise<void> {
+export async function endSession(reason: EndReason): Promise<void> {
   if (!useSessionStore.getState().token) return;
+  const endReason = isRevokingSession ? 'signed_out' : reason;
   useSessionStore.setState({ token: null, user: null, isNewAccount: false, endReason });
   await Promise.allSettled([
     getAdapters().secureStore.removeItem(STORAGE_KEY),
     ...cleanups.map(async (cleanup) => cleanup()),
   ]);
+}
+
+/**
+ * Sends a request that revokes the session, and ends the session if it resolves.
+ * The socket can report the revocation before the response arrives, and that is not an expiry.
+ */
+export async function revokeSession(sendRequest: () => Promise<unknown>): Promise<void> {
+  isRevokingSession = true;
+  try {
+    await sendRequest();
+  } finally {
+    isRevokingSession = false;
+  }
+  await endSession('signed_out');
 }
 
 /** For screens of the signed-in navigator, which unmounts when the session ends. */

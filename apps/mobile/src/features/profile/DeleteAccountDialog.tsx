@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
-import { ConfirmDialog, FormTextField, showToast, useFormSubmission } from '../../ui';
+import { ConfirmDialog, FormTextField, useFormSubmission } from '../../ui';
 import { CURRENT_PASSWORD_FIELD } from '../auth/fieldProps';
 import { currentPasswordRule } from '../auth/fieldRules';
 import { deleteAccount } from './deletion';
@@ -12,10 +12,7 @@ const schema = z.object({ password: currentPasswordRule });
 export function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: '' } });
   const submission = useFormSubmission(form, {
-    send: async (values) => {
-      await deleteAccount(values);
-      showToast('Your account has been deleted.');
-    },
+    send: deleteAccount,
     errorFields: { password_incorrect: 'password' },
   });
   return (

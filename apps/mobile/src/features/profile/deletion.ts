@@ -4,7 +4,8 @@ import { getJson, sendJson } from '../../api/client';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
-import { endSession, useSessionStore } from '../../stores/session';
+import { revokeSession } from '../../stores/session';
+import { showToast } from '../../ui';
 
 export type DeletionPreview = Schemas['DeletionPreview'];
 
@@ -27,12 +28,13 @@ export function isDeletionBlocked(preview: DeletionPreview): boolean {
 
 export async function deleteAccount(request: Schemas['DeletionRequest']): Promise<void> {
   try {
-    await sendJson('post', PATH, request);
+    await revokeSession(() => sendJson('post', PATH, request));
+    showToast('Your account has been deleted.');
   } catch (error) {
     if (hasErrorCode(error, 'deletion_blocked')) await queryClient.invalidateQueries({ queryKey });
+    // The dialog closes with the session, so it cannot show this refusal.
+    if (hasErrorCode(error, 'unauthenticated'))
+      showToast('Your session had ended, so nothing was deleted. Sign in and try again.', 'error');
     throw error;
   }
-  await endSession('signed_out');
-  // The socket can report the revoked session before the response arrives.
-  useSessionStore.setState({ endReason: 'signed_out' });
 }
