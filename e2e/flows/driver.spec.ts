@@ -47,19 +47,22 @@ test('going online explains location sharing, then reports a position', async ({
   await pressButton(page, 'Continue');
 
   await expect
-    .poll(() => server.executeSql('SELECT online, lat FROM drivers'))
+    .poll(() =>
+      server.executeSql('SELECT online, lat FROM drivers WHERE user_id = $1', [driver.id]),
+    )
     .toEqual([{ online: true, lat: 5.556 }]);
 });
 
 test('signing out takes the driver offline', async ({ server, openApp }) => {
-  const page = await openApp({ user: await server.createDriver(), ...DRIVER_PHONE });
+  const driver = await server.createDriver();
+  const page = await openApp({ user: driver, ...DRIVER_PHONE });
 
   await pressButton(page, 'Open menu');
   await pressButton(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect
-    .poll(() => server.executeSql('SELECT online FROM drivers'))
+    .poll(() => server.executeSql('SELECT online FROM drivers WHERE user_id = $1', [driver.id]))
     .toEqual([{ online: false }]);
 });
 
@@ -210,7 +213,7 @@ test('operations switch a signed-in customer to driver mode, then verify them', 
   const page = await openApp({ user });
   await expect(page.getByRole('tab', { name: 'Wallet' })).toBeVisible();
 
-  await server.executeSql(`UPDATE users SET role = 'driver'`);
+  await server.executeSql(`UPDATE users SET role = 'driver' WHERE id = $1`, [user.id]);
   await page.clock.fastForward('01:05');
   await expectText(page, 'Awaiting verification');
   await server.executeSql(

@@ -1,8 +1,8 @@
+import { openFromDrawer, submitSignIn } from '../support/account';
 import { arrangeBooking } from '../support/bookings';
 import { expectText, pressButton, readDeviceLog } from '../support/driver';
 import { expect, test } from '../support/fixtures';
-import { openInbox } from '../support/inbox';
-import { PASSWORD, type TestServer } from '../support/TestServer';
+import type { TestServer } from '../support/TestServer';
 
 const deviceAccess = { notifications: 'granted' as const };
 
@@ -34,7 +34,7 @@ test('an inbox row opens its booking', async ({ server, openApp }) => {
   const { customer } = await arrangeBooking(server, { status: 'assigned' });
   const page = await openApp({ user: customer, deviceAccess });
 
-  await openInbox(page);
+  await openFromDrawer(page, 'Notifications');
   await pressButton(page, /Driver assigned/);
 
   await expect(page.getByRole('button', { name: 'Details' })).toBeVisible();
@@ -52,13 +52,11 @@ test('scenario 16: after another user signs in, the phone gets no alert for the 
   await pressButton(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await pressButton(page, 'Sign in');
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(nextUser.session.user.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await pressButton(page, 'Sign in');
+  await submitSignIn(page, nextUser.session.user.email);
   await expect.poll(() => listTokenOwners(server)).toEqual([nextUser.id]);
 
   await driver.advanceBooking(booking.id, 'arrived');
-  await openInbox(page);
+  await openFromDrawer(page, 'Notifications');
 
   await expectText(page, 'Nothing new yet');
   expect(await readDeviceLog(page, 'alerts')).toEqual([]);

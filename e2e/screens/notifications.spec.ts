@@ -1,8 +1,8 @@
+import { openFromDrawer } from '../support/account';
 import { arrangeBooking } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { expectText } from '../support/driver';
 import { test } from '../support/fixtures';
-import { openInbox } from '../support/inbox';
 import { captureLoadStates } from '../support/loadStates';
 
 test('a full inbox', async ({ server, openApp }) => {
@@ -14,7 +14,7 @@ test('a full inbox', async ({ server, openApp }) => {
   await driver.advanceBooking(id, 'assigned');
   await driver.sendRequest('POST', `/bookings/${id}/abandon`, { reason: 'Vehicle broke down' });
   const page = await openApp({ user: customer, deviceAccess: { notifications: 'granted' } });
-  await openInbox(page);
+  await openFromDrawer(page, 'Notifications');
   await expectText(page, 'Refund issued');
   await captureScreen(page, 'notifications-inbox-list');
   await page.context().setOffline(true);
@@ -27,8 +27,10 @@ test('an empty inbox with notifications blocked', async ({ server, openApp }) =>
     user: await server.createCustomer(),
     deviceAccess: { notifications: 'blocked' },
   });
-  await openInbox(page);
+  await openFromDrawer(page, 'Notifications');
   await expectText(page, 'Nothing new yet');
   await captureScreen(page, 'notifications-inbox-empty');
-  await captureLoadStates(page, 'notifications-inbox', '/notifications', () => openInbox(page));
+  await captureLoadStates(page, 'notifications-inbox', '/notifications', () =>
+    openFromDrawer(page, 'Notifications'),
+  );
 });

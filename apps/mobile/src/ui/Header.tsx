@@ -17,6 +17,8 @@ interface HeaderProps {
   title?: string;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Of the title and of the subtitle. */
+  maxLineCount?: number;
   navigationButton?: keyof typeof NAVIGATION_BUTTONS | 'none';
   /** Replaces going back or opening the drawer. */
   onNavigationPress?: () => void;
@@ -29,6 +31,7 @@ export function Header({
   title,
   subtitle,
   subtitleColor = 'textSecondary',
+  maxLineCount = 2,
   navigationButton = 'back',
   onNavigationPress,
   leading,
@@ -52,7 +55,12 @@ export function Header({
         {leading}
         <Column fill gap="none" style={styles.row}>
           {title ? (
-            <Text role="heading" variant="header" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            <Text
+              role="heading"
+              variant="header"
+              numberOfLines={maxLineCount}
+              maxFontSizeMultiplier={1.5}
+            >
               {title}
             </Text>
           ) : null}
@@ -60,7 +68,7 @@ export function Header({
             <Text
               variant="caption"
               color={subtitleColor}
-              numberOfLines={2}
+              numberOfLines={maxLineCount}
               maxFontSizeMultiplier={1.5}
             >
               {subtitle}

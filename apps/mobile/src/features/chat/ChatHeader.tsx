@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
-import { getFirstName } from '../../lib/names';
 import { useIsOnline } from '../../stores/connection';
 import { Avatar, callPhone, Header, IconButton } from '../../ui';
 import { isLive, statusLabels, useTrackingQuery, useTrackingUpdates } from '../bookings';
-
-// A longer name would wrap and take room from the messages.
-const MAX_TITLE_LENGTH = 16;
 
 interface ChatHeaderProps {
   booking: Schemas['Booking'];
@@ -22,7 +18,9 @@ export function ChatHeader({ booking, contact }: ChatHeaderProps): ReactElement 
   const onlineColor = isLive(booking.status) ? 'success' : 'textSecondary';
   return (
     <Header
-      title={name && name.length > MAX_TITLE_LENGTH ? getFirstName(name) : (name ?? 'Chat')}
+      title={name ?? 'Chat'}
+      // With large text, a wrapped header would push the composer under the keyboard.
+      maxLineCount={1}
       subtitle={isOnline ? statusLabels[booking.status] + estimate : 'Offline'}
       subtitleColor={isOnline ? onlineColor : 'warning'}
       leading={name ? <Avatar name={name} size={42} /> : undefined}

@@ -6,6 +6,7 @@ import { endSession, useSessionStore } from '../../stores/session';
 import {
   enqueueStageChange,
   flushStageQueue,
+  SLOW_SEND_MS,
   STAGE_RETRY_INTERVAL_MS,
   startStageQueue,
   useStageQueue,
@@ -35,6 +36,19 @@ test('holds later changes back while an earlier one gets no answer', async () =>
   await flushStageQueue();
   expect(listSentStatuses()).toEqual(['arrived']);
   expect(useStageQueue.getState()).toMatchObject({ isStalled: true, changes: { length: 2 } });
+});
+
+test('shows a change as unsent while its request is slow', async () => {
+  jest.useFakeTimers();
+  fakeApi
+    .onPost(STATUS_PATH)
+    .withDelayInMs(2 * SLOW_SEND_MS)
+    .reply(200, buildBooking());
+  enqueueStageChange({ bookingId, status: 'arrived' });
+  await jest.advanceTimersByTimeAsync(SLOW_SEND_MS + 1);
+  expect(useStageQueue.getState().isStalled).toBe(true);
+  await jest.advanceTimersByTimeAsync(SLOW_SEND_MS + 1);
+  expect(useStageQueue.getState().isStalled).toBe(false);
 });
 
 test('sends the stored queue at start-up', async () => {

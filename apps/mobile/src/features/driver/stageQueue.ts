@@ -13,6 +13,7 @@ import { refreshJobs, storeJob } from './queries';
 import { stageLabels, type Stage } from './stages';
 
 export const STAGE_RETRY_INTERVAL_MS = 15_000;
+export const SLOW_SEND_MS = 3000;
 
 export interface StageChange {
   bookingId: string;
@@ -25,7 +26,7 @@ export interface StageChange {
 interface StageQueueState {
   /** Oldest first. The server ignores a repeat of the current stage, so a retry applies it once. */
   changes: StageChange[];
-  /** The last attempt got no answer. */
+  /** An attempt has failed or is slow, and the queue has not emptied since. */
   isStalled: boolean;
   /** The last change that the server refused, in the driver's words. */
   refusal?: { bookingId: string; message: string };
@@ -62,7 +63,6 @@ async function sendChange(change: StageChange): Promise<void> {
   storeJob(job);
   await useStageQueue.setState(({ changes }) => ({
     changes: changes.filter((other) => !isSameChange(other, change)),
-    isStalled: false,
   }));
 }
 
@@ -71,7 +71,6 @@ async function discardRefused({ bookingId, status }: StageChange, error: unknown
   const message = `“${stageLabels[status]}” wasn’t saved. ${getErrorMessage(error)}`;
   await useStageQueue.setState(({ changes }) => ({
     changes: changes.filter((other) => other.bookingId !== bookingId),
-    isStalled: false,
     refusal: { bookingId, message },
   }));
   getAdapters().system.playHaptic('error');
@@ -79,7 +78,11 @@ async function discardRefused({ bookingId, status }: StageChange, error: unknown
   void refreshJobs();
 }
 
-export const flushStageQueue = createSerialTask(async () => {
+function updateStalledState(): void {
+  void useStageQueue.setState(({ changes }) => ({ isStalled: changes.length > 0 }));
+}
+
+async function sendChanges(): Promise<void> {
   for (;;) {
     const [change] = useStageQueue.getState().changes;
     if (!change) return;
@@ -89,11 +92,19 @@ export const flushStageQueue = createSerialTask(async () => {
       else await sendChange(change);
     } catch (error) {
       if (!isQueued(change)) continue;
-      if (isTransientError(error) || hasErrorCode(error, 'rate_limited'))
-        return void useStageQueue.setState({ isStalled: true });
+      if (isTransientError(error) || hasErrorCode(error, 'rate_limited')) return;
       await discardRefused(change, error);
     }
   }
+}
+
+export const flushStageQueue = createSerialTask(async () => {
+  if (useStageQueue.getState().changes.length === 0) return;
+  // On a dead connection, a request takes long to fail.
+  const timer = setTimeout(updateStalledState, SLOW_SEND_MS);
+  await sendChanges();
+  clearTimeout(timer);
+  updateStalledState();
 });
 
 export function enqueueStageChange(change: StageChange): void {
