@@ -1,3 +1,4 @@
+import { expectText, takeHousePhoto } from '../support/account';
 import { arrangeBooking, openTracking } from '../support/bookings';
 import {
   doubleTextSize,
@@ -7,7 +8,7 @@ import {
   openChat,
   typeAndSend,
 } from '../support/chat';
-import { DRIVER_PHONE, expectText, pressButton, takePhoto } from '../support/driver';
+import { DRIVER_PHONE, pressButton } from '../support/driver';
 import { expect, test as base } from '../support/fixtures';
 import type { Page } from '@playwright/test';
 
@@ -39,7 +40,7 @@ test('a quick reply reaches the customer', async ({ chat }) => {
 
 test('a photo reaches the driver', async ({ chat }) => {
   await pressButton(chat.customerPage, 'Add a photo');
-  await takePhoto(chat.customerPage);
+  await takeHousePhoto(chat.customerPage);
 
   const photo = chat.driverPage.getByRole('button', { name: 'Photo you received' }).locator('img');
   await expect(photo).not.toHaveJSProperty('naturalWidth', 0);

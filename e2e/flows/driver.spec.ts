@@ -1,12 +1,6 @@
+import { expectText, takeHousePhoto } from '../support/account';
 import { arrangeBooking, TOWING_REQUEST, waitUntilCached } from '../support/bookings';
-import {
-  DRIVER_PHONE,
-  expectText,
-  openJob,
-  pressButton,
-  readDeviceLog,
-  takePhoto,
-} from '../support/driver';
+import { DRIVER_PHONE, openJob, pressButton, readDeviceLog } from '../support/driver';
 import { expect, test } from '../support/fixtures';
 
 test('a driver takes a prepaid job through every stage and sees the earnings', async ({
@@ -94,7 +88,7 @@ test('a contactless job completes only with a proof photo', async ({ server, ope
   await pressButton(page, 'Completed');
   await pressButton(page, 'Complete job');
   await expectText(page, 'Add a photo to show that the rubbish was collected.');
-  await takePhoto(page);
+  await takeHousePhoto(page);
   await pressButton(page, 'Complete job');
 
   await expect

@@ -1,6 +1,6 @@
-import { openFromDrawer, submitSignIn } from '../support/account';
+import { expectText, openFromDrawer, submitSignIn } from '../support/account';
 import { arrangeBooking } from '../support/bookings';
-import { expectText, pressButton, readDeviceLog } from '../support/driver';
+import { pressButton, readDeviceLog } from '../support/driver';
 import { expect, test } from '../support/fixtures';
 import type { TestServer } from '../support/TestServer';
 

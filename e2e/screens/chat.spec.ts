@@ -1,7 +1,8 @@
+import { expectText, takeHousePhoto } from '../support/account';
 import { arrangeBooking, openTracking } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { getComposer, insertMessages, openChat, typeAndSend } from '../support/chat';
-import { DRIVER_PHONE, expectText, pressButton, takePhoto } from '../support/driver';
+import { DRIVER_PHONE, pressButton } from '../support/driver';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
 
@@ -16,7 +17,7 @@ test('a conversation', async ({ server, openApp }) => {
   await openChat(page, 'customer');
   await pressButton(page, 'Add a photo');
   await captureScreen(page, 'chat-thread-photo-sources');
-  await takePhoto(page);
+  await takeHousePhoto(page);
   await expect(page.getByRole('button', { name: 'Photo you sent' })).toBeVisible();
   await typeAndSend(page, 'Two bags, both outside.');
   await expect(page.getByText('Sending…')).toHaveCount(0);

@@ -1,7 +1,8 @@
+import { expectText, takeHousePhoto } from '../support/account';
 import { arrangeBooking, TOWING_REQUEST } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { insertMessages } from '../support/chat';
-import { DRIVER_PHONE, expectText, openJob, pressButton, takePhoto } from '../support/driver';
+import { DRIVER_PHONE, openJob, pressButton } from '../support/driver';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
 
@@ -108,7 +109,7 @@ test('a job from offer to completion', async ({ server, openApp }) => {
   await openJob(page);
   await pressButton(page, 'Started');
   await pressButton(page, 'Completed');
-  await takePhoto(page);
+  await takeHousePhoto(page);
   await captureScreen(page, 'driver-job-complete-photo');
   await pressButton(page, 'Complete job');
   await expect(page.getByRole('button', { name: 'Proof photo', exact: true })).toBeVisible();

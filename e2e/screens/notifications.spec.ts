@@ -1,7 +1,6 @@
-import { openFromDrawer } from '../support/account';
+import { expectText, openFromDrawer } from '../support/account';
 import { arrangeBooking } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
-import { expectText } from '../support/driver';
 import { test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
 
