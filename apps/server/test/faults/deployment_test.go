@@ -5,7 +5,7 @@ package faults
 import (
 	"net"
 	"os/exec"
-	"strings"
+	"regexp"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -68,7 +68,7 @@ func (d *deployment) stop() {
 	}
 	assert.NoError(d.t, database.Close(d.db))
 	log := d.log.String()
-	assert.False(d.t, strings.Contains(log, "panic") || strings.Contains(log, "DATA RACE"), "a replica panicked or raced")
+	assert.Empty(d.t, regexp.MustCompile(`panic|DATA RACE|deadlock detected`).FindAllString(log, -1))
 	if d.t.Failed() {
 		d.t.Logf("the replicas' log:\n%s", log)
 	}
