@@ -83,6 +83,10 @@ test('booking detail with photos, a review and a problem report', async ({ serve
   await openPastBooking(page);
   await captureScreen(page, 'bookings-detail');
 
+  await page.getByRole('button', { name: 'Driver’s photo' }).click();
+  await captureScreen(page, 'bookings-detail-photo-viewer');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
   await page.getByRole('button', { name: 'Edit rating' }).click();
   await captureScreen(page, 'reviews-rate-edit');
   await page.getByRole('button', { name: 'Close' }).click();

@@ -1,6 +1,7 @@
 import { arrangeBooking, getVisibleText, openTracking, TOWING_REQUEST } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { captureLoadStates } from '../support/loadStates';
 
 test('tracking from the offer to the rating', async ({ server, openApp }) => {
   test.slow();
@@ -104,4 +105,27 @@ test('tracking of a tow that is not completed', async ({ server, openApp }) => {
   });
   await expect(page.getByRole('heading', { name: 'Not completed' })).toBeVisible();
   await captureScreen(page, 'tracking-not-completed');
+});
+
+test('tracking opened from an old alert, while loading, failed and completed', async ({
+  server,
+  openApp,
+}) => {
+  const { customer, booking } = await arrangeBooking(server, { status: 'completed' });
+  const page = await openApp({ user: customer });
+  await page.route(
+    (url) => url.pathname === '/bookings',
+    (route) => route.abort(),
+  );
+  await captureLoadStates(page, 'tracking', `/bookings/${booking.id}`, async () => {
+    await expect(page.getByRole('heading', { name: 'Hello, Ama' })).toBeVisible();
+    await page.evaluate(
+      (detail) => dispatchEvent(new CustomEvent('preview.alertTap', { detail })),
+      { type: 'driver_arrived', bookingId: booking.id },
+    );
+  });
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('button', { name: 'Rate Kwame' })).toBeVisible();
+  await captureScreen(page, 'tracking-completed');
 });

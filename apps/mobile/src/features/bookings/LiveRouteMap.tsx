@@ -43,11 +43,13 @@ export function LiveRouteMap({ booking, focusKey }: LiveRouteMapProps): ReactEle
 
   const markers = buildPins(booking);
   const focusPoints = route ?? markers.map((marker) => marker.coordinates);
-  if (position)
+  // Before the job starts, its driver receives a route but no position.
+  const vehicle = position ?? route?.[0];
+  if (vehicle)
     markers.push({
       id: 'driver',
       label: 'Driver’s position',
-      coordinates: { lat: position.lat, lng: position.lng },
+      coordinates: { lat: vehicle.lat, lng: vehicle.lng },
       anchor: 'center',
       view: <VehicleMarker kind={getVehicleKind(booking)} />,
     });

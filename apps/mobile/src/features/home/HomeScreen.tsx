@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { usePlacesQuery, useWalletQuery } from '../../api/queries';
 import { queryClient } from '../../api/queryClient';
+import type { Schemas } from '../../api/types';
 import { formatAmount } from '../../lib/money';
 import { getFirstName } from '../../lib/names';
 import { openTab } from '../../navigation/routes';
@@ -10,6 +11,11 @@ import { PendingPaymentBanner } from '../payments/PendingPaymentBanner';
 import { HomeHero } from './HomeHero';
 import { ServiceGrid } from './ServiceGrid';
 import { BookAgainShortcut, SubscriptionShortcut } from './Shortcuts';
+
+/** "Home · Osu": an address ends with its area, and the whole of it does not fit beside the wallet. */
+function describePlace({ label, addressText }: Schemas['Place']): string {
+  return `${label} · ${addressText.split(', ').at(-1)}`;
+}
 
 function WalletChip(): ReactElement {
   const { data: wallet } = useWalletQuery();
@@ -33,7 +39,7 @@ export function HomeScreen(): ReactElement {
         <Header
           navigationButton="menu"
           title={`Hello, ${getFirstName(name)}`}
-          subtitle={defaultPlace?.addressText}
+          subtitle={defaultPlace && describePlace(defaultPlace)}
           trailing={<WalletChip />}
         />
       }

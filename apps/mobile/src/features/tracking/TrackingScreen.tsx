@@ -15,6 +15,7 @@ import { describeBooking } from '../services';
 import { AcceptanceCountdown } from './AcceptanceCountdown';
 import { ProgressHeadline } from './ProgressHeadline';
 import { TrackingActions } from './TrackingActions';
+import { TrackingSkeleton } from './TrackingSkeleton';
 import { usePollingFallback } from './usePollingFallback';
 import { useStatusFeedback } from './useStatusFeedback';
 
@@ -75,7 +76,11 @@ function Tracking({ booking, navigation }: TrackingProps): ReactElement {
 
 export function TrackingScreen({ navigation, route }: ScreenProps<'Tracking'>): ReactElement {
   return (
-    <BookingLoader bookingId={route.params.bookingId} title="Tracking">
+    <BookingLoader
+      bookingId={route.params.bookingId}
+      title="Tracking"
+      skeleton={<TrackingSkeleton />}
+    >
       {(booking) => <Tracking key={booking.id} booking={booking} navigation={navigation} />}
     </BookingLoader>
   );
