@@ -7,6 +7,7 @@ linters:
     - copyloopvar
     - depguard
     - errorlint
+    - exhaustive
     - intrange
     - nolintlint
     - testifylint
@@ -15,6 +16,9 @@ linters:
     - usestdlibvars
     - wastedassign
   settings:
+    exhaustive:
+      check: [mapliteral]
+      explicit-exhaustive: true
     depguard:
       rules:
         production:

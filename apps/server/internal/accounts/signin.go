@@ -10,7 +10,7 @@ import (
 	"soako/internal/ratelimit"
 )
 
-// The limit per account is looser than the one per account and address, so one stranger cannot lock an owner out.
+// The limit per account is looser than the one per account and address, so another person cannot lock an owner out.
 var (
 	signInsPerAccountAndAddress = ratelimit.Limit{Name: "failed sign-ins", MaxCount: 10, Window: 15 * time.Minute}
 	signInsPerAccount           = ratelimit.Limit{Name: "failed sign-ins per account", MaxCount: 50, Window: time.Hour}

@@ -74,7 +74,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	s.Checkout = &checkout.Service{
 		DB: db, Clock: clock, Logger: a.logger,
 		Gateway: dependencies.PaymentGateway, WebhookSecret: []byte(a.settings.PaymentGateway.WebhookSecret),
-		Bookings: s.Bookings, Drivers: s.Drivers, Geocoding: s.Geocoding, Notifications: s.Notifications,
+		Bookings: s.Bookings, Geocoding: s.Geocoding, Notifications: s.Notifications,
 		Payments: s.Payments, Pricing: s.Pricing, Routing: s.Routing, Wallet: s.Wallet,
 	}
 	s.Chat = chat.NewService(db, clock, broker, s.Notifications)
@@ -85,7 +85,7 @@ func (a *App) buildServices(ctx context.Context, dependencies Dependencies) erro
 	s.ProblemReports = &problemreports.Service{DB: db, Clock: clock, Bookings: s.Bookings, Notifications: s.Notifications}
 	s.PhotoAccess = &photoaccess.Service{DB: db, Clock: clock, Media: s.Media}
 	s.Subscriptions = &subscriptions.Service{
-		DB: db, Clock: clock, Wallet: s.Wallet, Checkout: s.Checkout, Notifications: s.Notifications,
+		DB: db, Clock: clock, Checkout: s.Checkout, Notifications: s.Notifications,
 	}
 	s.AccountDeletion = &accountdeletion.Service{DB: db, Logger: a.logger, Accounts: s.Accounts, Media: s.Media}
 	return nil

@@ -97,7 +97,7 @@ func (s *Service) requireNoScheduleConflict(tx *database.Tx, booking Booking) er
 	now := s.Clock.Now()
 	jobTime := now
 	if booking.ScheduledFor != nil {
-		jobTime = getLater(*booking.ScheduledFor, now)
+		jobTime = getLaterTime(*booking.ScheduledFor, now)
 	}
 	var conflictCount int64
 	err := tx.Model(&Booking{}).

@@ -80,8 +80,8 @@ type Booking struct {
 	EndedAt      *time.Time
 }
 
-// GetChatClosingTime returns when the chat becomes read-only, or nil while the booking is open.
-func (b Booking) GetChatClosingTime() *time.Time {
+// getChatClosingTime returns when the chat becomes read-only, or nil while the booking is open.
+func (b Booking) getChatClosingTime() *time.Time {
 	if b.EndedAt == nil {
 		return nil
 	}

@@ -3,22 +3,30 @@ package bookings
 import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
+	"gorm.io/gorm"
 
 	"soako/internal/apperror"
 	"soako/internal/database"
+	"soako/internal/drivers"
 	"soako/internal/openapi"
 )
 
-// CreateBookingForChosenDriver offers a booking to draft.ChosenDriverID, or returns driver_unavailable having
-// written nothing.
+// ListAvailableDrivers returns the drivers who could be chosen for draft, nearest first.
+func (s *Service) ListAvailableDrivers(db *gorm.DB, draft Draft) ([]drivers.AvailableDriver, error) {
+	return s.Drivers.ListAvailableDrivers(db, s.buildSearch(s.buildBooking(draft)))
+}
+
+// RequireChosenDriver returns driver_unavailable unless draft.ChosenDriverID could be offered the booking now.
+func (s *Service) RequireChosenDriver(tx *database.Tx, draft Draft) error {
+	_, err := s.buildOfferToChosenDriver(tx, draft)
+	return err
+}
+
+// CreateBookingForChosenDriver offers a booking to draft.ChosenDriverID, or returns driver_unavailable.
 func (s *Service) CreateBookingForChosenDriver(tx *database.Tx, draft Draft) (uuid.UUID, error) {
-	booking := s.buildBooking(draft)
-	if err := s.offerToChosenDriver(tx, &booking); err != nil {
+	booking, err := s.buildOfferToChosenDriver(tx, draft)
+	if err != nil {
 		return uuid.Nil, err
-	}
-	if booking.DriverID == nil {
-		return uuid.Nil, apperror.New(openapi.ErrorCodeDriverUnavailable,
-			"driverId is not available for this booking").WithField("driverId")
 	}
 	return booking.ID, s.insertBooking(tx, &booking)
 }
@@ -39,6 +47,15 @@ func (s *Service) CreateBooking(tx *database.Tx, draft Draft) (uuid.UUID, error)
 		}
 	}
 	return booking.ID, s.insertBooking(tx, &booking)
+}
+
+func (s *Service) buildOfferToChosenDriver(tx *database.Tx, draft Draft) (Booking, error) {
+	booking := s.buildBooking(draft)
+	err := s.offerToChosenDriver(tx, &booking)
+	if err == nil && booking.DriverID == nil {
+		err = apperror.New(openapi.ErrorCodeDriverUnavailable, "driverId %s is not available", draft.ChosenDriverID).WithField("driverId")
+	}
+	return booking, err
 }
 
 func (s *Service) buildBooking(draft Draft) Booking {

@@ -16,7 +16,7 @@ func (b Booking) getDispatchStart() time.Time {
 	if b.ScheduledFor == nil {
 		return b.CreatedAt
 	}
-	return getLater(b.CreatedAt, b.ScheduledFor.Add(-dispatchLeadTime))
+	return getLaterTime(b.CreatedAt, b.ScheduledFor.Add(-dispatchLeadTime))
 }
 
 func (b Booking) getAcceptanceDeadline() time.Time {
@@ -30,11 +30,11 @@ func (b Booking) isPastAcceptanceDeadline(now time.Time) bool {
 // getOfferExpiry returns when the current offer may move to another driver.
 func (b Booking) getOfferExpiry() time.Time {
 	dispatchStart := b.getDispatchStart()
-	expiry := getLater(b.OfferedAt, dispatchStart).Add(offerTimeout)
+	expiry := getLaterTime(b.OfferedAt, dispatchStart).Add(offerTimeout)
 	if earlyExpiry := b.OfferedAt.Add(subscriptionOfferTimeout); b.SubscriptionID != nil && earlyExpiry.Before(dispatchStart) {
 		expiry = earlyExpiry
 	}
-	return getEarlier(expiry, b.getAcceptanceDeadline())
+	return getEarlierTime(expiry, b.getAcceptanceDeadline())
 }
 
 func (b Booking) hasUnexpiredOffer(now time.Time) bool {
@@ -46,17 +46,17 @@ func (b Booking) getNextDispatchTime(now time.Time) time.Time {
 	if b.hasUnexpiredOffer(now) {
 		return b.getOfferExpiry()
 	}
-	return getEarlier(now.Add(earlySearchInterval), b.getDispatchStart())
+	return getEarlierTime(now.Add(earlySearchInterval), b.getDispatchStart())
 }
 
-func getEarlier(a, b time.Time) time.Time {
+func getEarlierTime(a, b time.Time) time.Time {
 	if a.Before(b) {
 		return a
 	}
 	return b
 }
 
-func getLater(a, b time.Time) time.Time {
+func getLaterTime(a, b time.Time) time.Time {
 	if a.After(b) {
 		return a
 	}

@@ -15,6 +15,7 @@ import (
 
 // The texts name no person or address: a notification outlives the other participant's account.
 
+//exhaustive:enforce
 var serviceNames = map[openapi.Service]string{
 	openapi.ServiceRubbish:     "rubbish pickup",
 	openapi.ServiceContactless: "contactless pickup",
@@ -36,6 +37,8 @@ var stageTexts = map[openapi.BookingStatus]struct {
 }
 
 // endTexts are empty for a participant who needs no notification. %s is the service name.
+//
+//exhaustive:enforce
 var endTexts = map[openapi.EndReason]struct{ customer, driver string }{
 	openapi.EndReasonCustomerCancelled: {driver: "The customer cancelled the %s."},
 	openapi.EndReasonNoDriverAccepted:  {customer: "No driver accepted your %s in time. Please book again."},

@@ -37,7 +37,7 @@ func (v view) toResponse(now time.Time) openapi.Booking {
 		IsOfferMoved: v.ChosenDriverID != nil && !v.hasDriver(*v.ChosenDriverID),
 		PriceGhs:     v.PriceGhs, DiscountGhs: v.DiscountGhs, TotalGhs: v.TotalGhs, PromoCode: v.PromoCode, Payment: v.Payment,
 		Photos: v.Photos, ProofPhotoURL: v.ProofPhotoURL,
-		UnreadMessageCount: v.UnreadMessageCount, ChatClosesAt: v.GetChatClosingTime(),
+		UnreadMessageCount: v.UnreadMessageCount, ChatClosesAt: v.getChatClosingTime(),
 	}
 	if v.AssignedAt == nil {
 		response.Customer.Phone, v.Driver.Phone = nil, nil

@@ -8,10 +8,8 @@ import (
 
 	"soako/internal/accounts"
 	"soako/internal/apperror"
-	"soako/internal/database"
 	"soako/internal/openapi"
 	"soako/internal/payments"
-	"soako/internal/usertext"
 )
 
 const (
@@ -45,65 +43,16 @@ func (s *Service) callGateway(
 	return &charge
 }
 
-// SubmitOTP passes on the one-time code that the gateway asked for.
-func (s *Service) SubmitOTP(ctx context.Context, userID, paymentID uuid.UUID, otp string) (openapi.Payment, error) {
-	request, err := s.buildOTPRequest(ctx, userID, paymentID, otp)
-	if err != nil {
-		return openapi.Payment{}, err
+func buildChargeRequest(payment payments.Payment, user accounts.User, method payments.ChargeMethod) *payments.ChargeRequest {
+	return &payments.ChargeRequest{
+		Reference: payment.ID, AmountMinor: payment.GetAmountMinor(), Currency: payments.Currency,
+		CustomerEmail: user.Email, Method: method, PhoneNumber: payment.Phone, Network: payment.Network,
 	}
-	charge := s.callGateway(ctx, paymentID, func(ctx context.Context) (payments.Charge, error) {
-		return s.Gateway.CreateCharge(ctx, *request)
-	})
-	if charge == nil {
-		return openapi.Payment{}, apperror.New(openapi.ErrorCodeServiceUnavailable, "the gateway did not confirm the otp")
-	}
-	if charge.NextAction == nil {
-		charge.NextAction = &openapi.NextAction{Type: openapi.NextActionTypeApproveOnPhone}
-	}
-	payment, err := s.settlePayment(ctx, paymentID, charge)
-	return payment.ToResponse(), err
 }
 
-func (s *Service) buildOTPRequest(
-	ctx context.Context, userID, paymentID uuid.UUID, otp string,
-) (*payments.ChargeRequest, error) {
-	db := s.DB.WithContext(ctx)
-	payment, err := payments.FindPayment(db, userID, paymentID)
-	if err != nil {
-		return nil, err
+func (s *Service) requireGateway() error {
+	if s.Gateway == nil {
+		return apperror.New(openapi.ErrorCodePaymentMethodUnavailable, "PAYMENT_GATEWAY_URL is not configured")
 	}
-	if payment.NextAction == nil || payment.NextAction.Type != openapi.NextActionTypeSubmitOtp || s.hasTimedOut(payment) {
-		return nil, apperror.New(openapi.ErrorCodePaymentNotPending, "payment %s is not waiting for an otp", paymentID)
-	}
-	if otp = usertext.RemoveSeparators(otp); otp == "" {
-		return nil, apperror.NewInvalidField("otp", "must hold a letter or a digit")
-	}
-	if err := s.requireGateway(); err != nil {
-		return nil, err
-	}
-	if err := s.newLimiter(db).CountAttempt(ctx, codesPerPayment, paymentID.String()); err != nil {
-		return nil, err
-	}
-	user, err := accounts.FindUser(db, userID)
-	request := buildChargeRequest(payment, user, payments.ChargeMobileMoney)
-	request.OTP = &otp
-	return request, err
-}
-
-// CancelPayment stops waiting for mobile money or a card. Polling continues, so money that still arrives is credited.
-func (s *Service) CancelPayment(ctx context.Context, userID, paymentID uuid.UUID) (openapi.Payment, error) {
-	var payment payments.Payment
-	err := database.RunInTransaction(ctx, s.DB, func(tx *database.Tx) (err error) {
-		if payment, err = payments.FindPayment(tx.Clauses(database.ForUpdate), userID, paymentID); err != nil || !payment.IsOpen() {
-			return err
-		}
-		if !payment.UsesGateway() {
-			return apperror.New(openapi.ErrorCodePaymentNotPending, "payment %s is cash; cancel its booking", paymentID)
-		}
-		if err := payments.MarkFailed(tx, &payment, openapi.PaymentFailureCodeCancelled); err != nil {
-			return err
-		}
-		return s.Payments.SavePayment(tx, &payment)
-	})
-	return payment.ToResponse(), err
+	return nil
 }

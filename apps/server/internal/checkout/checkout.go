@@ -2,7 +2,6 @@ package checkout
 
 import (
 	"context"
-	"encoding/json"
 
 	"github.com/google/uuid"
 
@@ -11,8 +10,7 @@ import (
 	"soako/internal/bookings"
 	"soako/internal/database"
 	"soako/internal/openapi"
-	"soako/internal/payments"
-	"soako/internal/pricing"
+	"soako/internal/wallet"
 )
 
 // CreateCheckout pays for a booking. With mobile money or a card, the booking exists only once the payment succeeds.
@@ -49,7 +47,7 @@ func (s *Service) BookFromWallet(
 	if err != nil {
 		return uuid.Nil, err
 	}
-	if err := s.Wallet.RequireBalance(tx.DB, customerID, draft.TotalGhs); err != nil {
+	if err := wallet.RequireBalance(tx.DB, customerID, draft.TotalGhs); err != nil {
 		return uuid.Nil, err
 	}
 	draft.SubscriptionID = &subscriptionID
@@ -83,59 +81,4 @@ func (s *Service) validateCheckout(
 	}
 	draft.ChosenDriverID = &request.DriverID
 	return draft, nil
-}
-
-// startBookingPayment inserts the payment for draft and, unless it has to wait for the gateway, the booking.
-func (s *Service) startBookingPayment(
-	tx *database.Tx, customer accounts.User, draft bookings.Draft, choice openapi.PaymentChoice,
-) (newPayment, error) {
-	if draft.TotalGhs.IsZero() {
-		choice = openapi.PaymentChoice{Method: openapi.PaymentMethodWallet}
-	}
-	payment, err := s.preparePayment(tx, customer, openapi.PaymentPurposeBooking, draft.TotalGhs, choice)
-	if err != nil {
-		return payment, err
-	}
-	if err := s.attachDraft(tx, &payment.Payment, draft); err != nil {
-		return payment, err
-	}
-	if err := tx.Create(&payment.Payment).Error; err != nil {
-		return payment, err
-	}
-	if draft.PromoCode != nil {
-		if err := pricing.ReservePromo(tx, *draft.PromoCode, customer.ID, payment.ID); err != nil {
-			return payment, err
-		}
-	}
-	if payment.Method == openapi.PaymentMethodWallet && payment.AmountGhs.IsPositive() {
-		err = s.Wallet.Debit(tx, payment.BuildTransfer(payment.AmountGhs))
-	}
-	return payment, err
-}
-
-func (s *Service) attachDraft(tx *database.Tx, payment *payments.Payment, draft bookings.Draft) error {
-	if payment.UsesGateway() {
-		if err := s.requireChosenDriver(tx, draft); err != nil {
-			return err
-		}
-		encodedDraft, err := json.Marshal(draft)
-		payment.BookingDraft = new(string(encodedDraft))
-		return err
-	}
-	createBooking := s.Bookings.CreateBookingForChosenDriver
-	if draft.ChosenDriverID == nil {
-		createBooking = s.Bookings.CreateBooking
-	}
-	bookingID, err := createBooking(tx, draft)
-	payment.BookingID = &bookingID
-	return err
-}
-
-func (s *Service) requireChosenDriver(tx *database.Tx, draft bookings.Draft) error {
-	isAvailable, err := s.Drivers.IsDriverAvailable(tx.DB, *draft.ChosenDriverID, buildDriverSearch(draft))
-	if err == nil && !isAvailable {
-		return apperror.New(openapi.ErrorCodeDriverUnavailable, "driverId %s is not available", draft.ChosenDriverID).
-			WithField("driverId")
-	}
-	return err
 }

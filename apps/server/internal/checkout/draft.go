@@ -75,7 +75,7 @@ func (s *Service) copyLocation(db *gorm.DB, draft *bookings.Draft, request opena
 	place, err := places.FindPlace(db, draft.CustomerID, *request.PlaceID)
 	draft.PlaceID, draft.PlaceLabel, draft.Lat, draft.Lng = &place.ID, &place.Label, place.Lat, place.Lng
 	draft.AddressText, draft.Landmark = place.AddressText, place.Landmark
-	draft.GhanaPostGps, draft.HousePhotoURL = place.GhanaPostGPS, place.PhotoURL
+	draft.GhanaPostGps, draft.HousePhotoURL = place.GhanaPostGps, place.PhotoURL
 	return err
 }
 

@@ -10,7 +10,7 @@ import (
 	"soako/internal/ratelimit"
 )
 
-// A charge that succeeds is taken off the count, so these limit only unwanted prompts and card testing.
+// A charge that succeeds is taken off the count, so these limit only unsolicited prompts and card testing.
 var (
 	chargesPerUser  = ratelimit.Limit{Name: "unpaid charges per user", MaxCount: 20, Window: 15 * time.Minute}
 	chargesPerPhone = ratelimit.Limit{Name: "unpaid charges per phone number", MaxCount: 10, Window: 15 * time.Minute}

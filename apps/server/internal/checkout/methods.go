@@ -118,17 +118,3 @@ func prepareCard(tx *database.Tx, payment *newPayment, user accounts.User, choic
 	payment.chargeRequest.Method, payment.chargeRequest.CardToken = payments.ChargeCardToken, &card.ProviderToken
 	return err
 }
-
-func buildChargeRequest(payment payments.Payment, user accounts.User, method payments.ChargeMethod) *payments.ChargeRequest {
-	return &payments.ChargeRequest{
-		Reference: payment.ID, AmountMinor: payment.GetAmountMinor(), Currency: payments.Currency,
-		CustomerEmail: user.Email, Method: method, PhoneNumber: payment.Phone, Network: payment.Network,
-	}
-}
-
-func (s *Service) requireGateway() error {
-	if s.Gateway == nil {
-		return apperror.New(openapi.ErrorCodePaymentMethodUnavailable, "PAYMENT_GATEWAY_URL is not configured")
-	}
-	return nil
-}

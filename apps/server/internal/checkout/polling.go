@@ -82,7 +82,7 @@ func (s *Service) pollPayment(ctx context.Context, paymentID uuid.UUID) error {
 	charge := s.callGateway(ctx, paymentID, func(ctx context.Context) (payments.Charge, error) {
 		return s.Gateway.GetChargeStatus(ctx, paymentID)
 	})
-	return s.settleInBackground(ctx, paymentID, charge)
+	return s.settleForJob(ctx, paymentID, charge)
 }
 
 // ExpirePayments fails the payments that have waited too long. It never calls the gateway, which may be hanging.
@@ -91,12 +91,13 @@ func (s *Service) ExpirePayments(ctx context.Context) error {
 	errs := []error{s.DB.WithContext(ctx).Model(&payments.Payment{}).
 		Where("expires_at <= ? AND status IN ('initiated', 'pending')", s.Clock.Now()).Pluck("id", &paymentIDs).Error}
 	for _, paymentID := range paymentIDs {
-		errs = append(errs, s.settleInBackground(ctx, paymentID, nil))
+		errs = append(errs, s.settleForJob(ctx, paymentID, nil))
 	}
 	return errors.Join(errs...)
 }
 
-func (s *Service) settleInBackground(ctx context.Context, paymentID uuid.UUID, charge *payments.Charge) error {
+// settleForJob names the payment in its error, since a job logs the errors of many together.
+func (s *Service) settleForJob(ctx context.Context, paymentID uuid.UUID, charge *payments.Charge) error {
 	if _, err := s.settlePayment(ctx, paymentID, charge); err != nil {
 		return fmt.Errorf("payment %s: %w", paymentID, err)
 	}

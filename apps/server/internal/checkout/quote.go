@@ -5,8 +5,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"soako/internal/bookings"
-	"soako/internal/drivers"
 	"soako/internal/openapi"
 )
 
@@ -31,7 +29,7 @@ func (s *Service) SearchDrivers(
 	if err != nil {
 		return openapi.DriverOptionPage{}, err
 	}
-	available, err := s.Drivers.ListAvailableDrivers(db, buildDriverSearch(draft))
+	available, err := s.Bookings.ListAvailableDrivers(db, draft)
 
 	items := make([]openapi.DriverOption, len(available))
 	for index, driver := range available {
@@ -42,11 +40,4 @@ func (s *Service) SearchDrivers(
 		}
 	}
 	return openapi.DriverOptionPage{Items: items}, err
-}
-
-func buildDriverSearch(draft bookings.Draft) drivers.Search {
-	return drivers.Search{
-		Service: draft.Service, Location: draft.GetLocation(), IsScheduled: draft.ScheduledFor != nil,
-		ExcludedIDs: []uuid.UUID{draft.CustomerID},
-	}
 }

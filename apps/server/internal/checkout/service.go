@@ -8,7 +8,6 @@ import (
 	"gorm.io/gorm"
 
 	"soako/internal/bookings"
-	"soako/internal/drivers"
 	"soako/internal/geocoding"
 	"soako/internal/notifications"
 	"soako/internal/payments"
@@ -27,7 +26,6 @@ type Service struct {
 	WebhookSecret []byte
 
 	Bookings      *bookings.Service
-	Drivers       *drivers.Service
 	Geocoding     *geocoding.Service
 	Notifications *notifications.Service
 	Payments      *payments.Service

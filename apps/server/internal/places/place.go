@@ -26,7 +26,7 @@ type Place struct {
 	Lng          float64
 	AddressText  string
 	Landmark     *string
-	GhanaPostGPS *string `gorm:"column:ghana_post_gps"`
+	GhanaPostGps *string
 	PhotoURL     *string
 	IsDefault    bool
 	CreatedAt    time.Time
@@ -35,7 +35,7 @@ type Place struct {
 func (p *Place) toResponse() openapi.Place {
 	return openapi.Place{
 		ID: p.ID, Label: p.Label, Lat: p.Lat, Lng: p.Lng, AddressText: p.AddressText,
-		Landmark: p.Landmark, GhanaPostGps: p.GhanaPostGPS, PhotoURL: p.PhotoURL, IsDefault: p.IsDefault,
+		Landmark: p.Landmark, GhanaPostGps: p.GhanaPostGps, PhotoURL: p.PhotoURL, IsDefault: p.IsDefault,
 	}
 }
 
@@ -51,7 +51,7 @@ func (p *Place) applyInput(db *gorm.DB, input openapi.PlaceInput) (err error) {
 	if p.AddressText, err = usertext.TrimRequired("addressText", input.AddressText); err != nil {
 		return err
 	}
-	if p.GhanaPostGPS, err = normalizeGhanaPostGPS(usertext.TrimOptional(input.GhanaPostGps)); err != nil {
+	if p.GhanaPostGps, err = normalizeGhanaPostGPS(usertext.TrimOptional(input.GhanaPostGps)); err != nil {
 		return err
 	}
 	if p.PhotoURL == nil {

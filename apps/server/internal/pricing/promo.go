@@ -14,11 +14,11 @@ import (
 // promoState is a promo code as it stands for one customer and one service.
 type promoState struct {
 	openapi.AppliedPromo
-	ValidFrom        time.Time
-	ValidTo          time.Time
-	IsExhausted      bool
-	IsUserLimitSpent bool
-	IsServiceCovered bool
+	ValidFrom          time.Time
+	ValidTo            time.Time
+	IsExhausted        bool
+	IsUserLimitReached bool
+	IsServiceCovered   bool
 }
 
 func (s *Service) findUsablePromo(
@@ -29,7 +29,7 @@ func (s *Service) findUsablePromo(
 		SELECT code, percent_off, amount_off_ghs, valid_from, valid_to,
 			used_count >= max_uses AS is_exhausted,
 			per_user_limit <= (SELECT count(*) FROM promo_redemptions
-				WHERE code = promo_codes.code AND user_id = @customerID) AS is_user_limit_spent,
+				WHERE code = promo_codes.code AND user_id = @customerID) AS is_user_limit_reached,
 			cardinality(services) = 0 OR @service = ANY (services::text[])
 				OR (@service = 'contactless' AND 'rubbish' = ANY (services)) AS is_service_covered
 		FROM promo_codes WHERE upper(code) = upper(@code)`,
@@ -46,7 +46,7 @@ func (s *Service) findUsablePromo(
 		return nil, newPromoError(openapi.ErrorCodePromoExpired, "expired at "+promo.ValidTo.Format(time.RFC3339))
 	case promo.IsExhausted:
 		return nil, newExhaustedError()
-	case promo.IsUserLimitSpent:
+	case promo.IsUserLimitReached:
 		return nil, newPromoError(openapi.ErrorCodePromoUserLimitReached, "has reached perUserLimit for this user")
 	case !promo.IsServiceCovered:
 		return nil, newPromoError(openapi.ErrorCodePromoServiceMismatch, "does not apply to service "+string(service))

@@ -13,6 +13,8 @@ import (
 )
 
 // resolutionTexts take the booking's reference.
+//
+//exhaustive:enforce
 var resolutionTexts = map[openapi.ProblemResolution]string{
 	openapi.ProblemResolutionRefunded:  "We looked into booking %s, and you will not pay for it.",
 	openapi.ProblemResolutionResolved:  "We looked into booking %s and have dealt with the problem.",

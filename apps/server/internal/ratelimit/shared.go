@@ -22,7 +22,7 @@ type Limit struct {
 	Window   time.Duration
 }
 
-// SharedLimiter enforces limits across replicas. Call it outside transactions.
+// SharedLimiter enforces limits across replicas. If DB is a transaction, a rollback takes the attempt back.
 type SharedLimiter struct {
 	DB    *gorm.DB
 	Clock clockwork.Clock

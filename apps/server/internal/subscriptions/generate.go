@@ -14,6 +14,7 @@ import (
 	"soako/internal/notifications"
 	"soako/internal/openapi"
 	"soako/internal/pricing"
+	"soako/internal/wallet"
 )
 
 const (
@@ -83,7 +84,7 @@ func (s *Service) warnAboutLowBalance(tx *database.Tx, row *subscription) error 
 	if err != nil {
 		return err
 	}
-	if err := s.Wallet.RequireBalance(tx.DB, row.CustomerID, rule.BaseGhs); !apperror.HasCode(err, openapi.ErrorCodeBalanceInsufficient) {
+	if err := wallet.RequireBalance(tx.DB, row.CustomerID, rule.BaseGhs); !apperror.HasCode(err, openapi.ErrorCodeBalanceInsufficient) {
 		return err
 	}
 	return s.Notifications.Notify(tx, notifications.Draft{

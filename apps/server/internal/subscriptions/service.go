@@ -12,7 +12,6 @@ import (
 	"soako/internal/checkout"
 	"soako/internal/notifications"
 	"soako/internal/openapi"
-	"soako/internal/wallet"
 )
 
 // SubscriptionScheduler is what the API and the periodic job need. Service implements it.
@@ -31,7 +30,6 @@ type SubscriptionScheduler interface {
 type Service struct {
 	DB            *gorm.DB
 	Clock         clockwork.Clock
-	Wallet        *wallet.Service
 	Checkout      *checkout.Service
 	Notifications *notifications.Service
 }

@@ -27,24 +27,23 @@ type Transfer struct {
 	Amount    money.Amount
 }
 
-// GetBalance returns the user's balance, which is 0 before the first credit.
-func (s *Service) GetBalance(db *gorm.DB, userID uuid.UUID) (money.Amount, error) {
-	var wallet openapi.Wallet
-	err := db.Raw(`SELECT balance_ghs FROM wallets WHERE user_id = ?`, userID).Scan(&wallet).Error
-	return wallet.BalanceGhs, err
-}
-
 // GetWallet returns the user's wallet.
 func (s *Service) GetWallet(ctx context.Context, userID uuid.UUID) (openapi.Wallet, error) {
-	balance, err := s.GetBalance(s.DB.WithContext(ctx), userID)
-	return openapi.Wallet{BalanceGhs: balance}, err
+	return findWallet(s.DB.WithContext(ctx), userID)
+}
+
+// findWallet returns a balance of 0 before the first credit.
+func findWallet(db *gorm.DB, userID uuid.UUID) (openapi.Wallet, error) {
+	var wallet openapi.Wallet
+	err := db.Raw(`SELECT balance_ghs FROM wallets WHERE user_id = ?`, userID).Scan(&wallet).Error
+	return wallet, err
 }
 
 // RequireBalance returns a balance_insufficient error unless the balance covers amount.
 // The answer holds while the caller has the user's lock, which every debit takes.
-func (s *Service) RequireBalance(db *gorm.DB, userID uuid.UUID, amount money.Amount) error {
-	balance, err := s.GetBalance(db, userID)
-	if err == nil && balance.LessThan(amount.Decimal) {
+func RequireBalance(db *gorm.DB, userID uuid.UUID, amount money.Amount) error {
+	wallet, err := findWallet(db, userID)
+	if err == nil && wallet.BalanceGhs.LessThan(amount.Decimal) {
 		return newInsufficientBalanceError(amount)
 	}
 	return err

@@ -9,7 +9,7 @@ import (
 	"soako/test/apitest"
 )
 
-func (a sampleAccount) createStrangers() map[string]*apitest.Client {
+func (a sampleAccount) createOtherUsers() map[string]*apitest.Client {
 	return map[string]*apitest.Client{"customer": a.server.SignUpCustomer(), "driver": a.server.CreateDriver()}
 }
 
@@ -24,7 +24,7 @@ func (a sampleAccount) readEverything(samples []operationSample) map[string]stri
 	return bodyByPath
 }
 
-func TestOperations_OnlyTheExpectedOnesArePublic(t *testing.T) {
+func TestEveryEndpoint_IsPrivateUnlessListed(t *testing.T) {
 	t.Parallel()
 	var publicOperations []string
 
@@ -40,7 +40,7 @@ func TestOperations_OnlyTheExpectedOnesArePublic(t *testing.T) {
 	}, publicOperations)
 }
 
-func TestOperations_RefuseAnonymousCaller(t *testing.T) {
+func TestEveryEndpoint_RefusesAnonymousCaller(t *testing.T) {
 	t.Parallel()
 	account := createSampleAccount(t)
 
@@ -51,30 +51,30 @@ func TestOperations_RefuseAnonymousCaller(t *testing.T) {
 	}
 }
 
-func TestOperations_AnswerNotFoundForAnotherUsersResource(t *testing.T) {
+func TestEveryEndpoint_AnswersNotFoundForAnotherUsersResource(t *testing.T) {
 	t.Parallel()
 	account := createSampleAccount(t)
 	samples := account.listSamples(t)
 
-	for role, stranger := range account.createStrangers() {
+	for role, otherUser := range account.createOtherUsers() {
 		for _, sample := range samples {
 			if sample.namesResource {
-				response := sample.send(stranger)
+				response := sample.send(otherUser)
 				assert.Equal(t, http.StatusNotFound, response.Status, "%s as another %s: %s", sample.operation.OperationID, role, response.Body)
 			}
 		}
 	}
 }
 
-func TestOperations_RevealNothingOfAnotherUser(t *testing.T) {
+func TestEveryEndpoint_RevealsNothingOfAnotherUser(t *testing.T) {
 	t.Parallel()
 	account := createSampleAccount(t)
 	samples := account.listSamples(t)
 	secrets := []string{ownerMarker, account.owner.User.Email, account.owner.User.ID.String()}
 
-	for role, stranger := range account.createStrangers() {
+	for role, otherUser := range account.createOtherUsers() {
 		for _, sample := range samples {
-			body := string(sample.send(stranger).Body)
+			body := string(sample.send(otherUser).Body)
 			for _, secret := range secrets {
 				assert.NotContains(t, body, secret, "%s as another %s", sample.operation.OperationID, role)
 			}
@@ -87,15 +87,15 @@ func TestOperations_RevealNothingOfAnotherUser(t *testing.T) {
 	}
 }
 
-func TestOperations_ChangeNothingOfAnotherUser(t *testing.T) {
+func TestEveryEndpoint_ChangesNothingOfAnotherUser(t *testing.T) {
 	t.Parallel()
 	account := createSampleAccount(t)
 	samples := account.listSamples(t)
 	expectedState := account.readEverything(samples)
 
-	for _, stranger := range account.createStrangers() {
+	for _, otherUser := range account.createOtherUsers() {
 		for _, sample := range samples {
-			sample.send(stranger)
+			sample.send(otherUser)
 		}
 	}
 

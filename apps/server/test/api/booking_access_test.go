@@ -39,16 +39,16 @@ func (f bookingFixture) assertNoBookingAccess(client *apitest.Client, expectedCo
 	}
 }
 
-func TestBookingEndpoints_GiveStrangerAndPreviousDriverNothing(t *testing.T) {
+func TestBookingEndpoints_GiveOtherUserAndPreviousDriverNothing(t *testing.T) {
 	t.Parallel()
 	f := startBookingFixture(t, "pending")
-	previousDriver, stranger := f.driver, f.SignUpCustomer()
+	previousDriver, otherUser := f.driver, f.SignUpCustomer()
 	f.driver = f.createDriverAt(3)
 	previousDriver.DeclineBooking(f.id).RequireSuccess()
 
 	for _, status := range []openapi.BookingStatus{"pending", "en_route", "completed"} {
 		f.moveToStatus(status)
-		for _, client := range []*apitest.Client{previousDriver, stranger} {
+		for _, client := range []*apitest.Client{previousDriver, otherUser} {
 			f.assertNoBookingAccess(client, openapi.ErrorCodeNotFound)
 			assert.Empty(t, append(listBookingIDs(client, "current"), listBookingIDs(client, "past")...))
 		}

@@ -25,9 +25,8 @@ type bookingFixture struct {
 
 func startBookingFixture(t *testing.T, status openapi.BookingStatus, overrides ...apitest.Object) bookingFixture {
 	t.Helper()
-	server := apitest.StartServer(t)
-	server.InsertPrices()
-	fixture := bookingFixture{Server: server, customer: server.SignUpCustomer(), driver: server.CreateDriver(), t: t}
+	market := apitest.StartMarketplace(t)
+	fixture := bookingFixture{Server: market.Server, customer: market.Customer, driver: market.Driver, t: t}
 	fixture.customer.FundWallet("100.00")
 	fixture.moveToNewBooking(status, overrides...)
 	return fixture
@@ -108,7 +107,7 @@ func getLatNorthOfOsu(kilometers float64) float64 {
 	return apitest.Osu.Lat + kilometers/kilometersPerDegree
 }
 
-func runAllAtOnce(actions ...func()) {
+func runConcurrently(actions ...func()) {
 	var group sync.WaitGroup
 	for _, action := range actions {
 		group.Go(action)

@@ -39,7 +39,7 @@ func TestCancelBooking_AtInstantOfTimeoutRefundsOnce(t *testing.T) {
 	f.Clock.Advance(10 * time.Minute)
 	cancel := func() { assert.Equal(t, http.StatusOK, f.customer.CancelBooking(f.id).Status) }
 
-	runAllAtOnce(cancel, cancel, f.RunDueJobs, f.StartReplica().RunDueJobs)
+	runConcurrently(cancel, cancel, f.RunDueJobs, f.StartReplica().RunDueJobs)
 
 	assert.Equal(t, []string{"45.00"}, f.listRefunds())
 	assert.Equal(t, "100.00", f.customer.GetBalance())
@@ -52,7 +52,7 @@ func TestAccept_RacingWithTimeoutGivesBothSidesOneOutcome(t *testing.T) {
 	f.Clock.Advance(10*time.Minute - time.Millisecond)
 	var response *apitest.Response
 
-	runAllAtOnce(func() { response = f.driver.RequestStatus(f.id, "assigned") }, func() { f.AdvanceClock(time.Millisecond) })
+	runConcurrently(func() { response = f.driver.RequestStatus(f.id, "assigned") }, func() { f.AdvanceClock(time.Millisecond) })
 
 	status := f.getBooking().Status
 	assert.Equal(t, status, f.driver.GetBooking(f.id).Status)

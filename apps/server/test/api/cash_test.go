@@ -43,7 +43,8 @@ func TestCashPayment_SucceedsWhenTheDriverCompletesTheJob(t *testing.T) {
 	t.Parallel()
 	market := apitest.StartMarketplace(t)
 	booking := market.Customer.BookRubbish(market.Driver, apitest.PayByCash)
-	require.Equal(t, openapi.PaymentStatusPending, booking.Payment.Status)
+	inProgress := market.Driver.AdvanceBooking(booking.ID, openapi.BookingStatusInProgress)
+	require.Equal(t, openapi.PaymentStatusPending, inProgress.Payment.Status)
 
 	market.Driver.AdvanceBooking(booking.ID, openapi.BookingStatusCompleted)
 
@@ -59,6 +60,7 @@ func TestCancelBooking_VoidsUnpaidCashWithoutARefund(t *testing.T) {
 
 	requireFailure(t, market.Customer.GetPayment(booking.Payment.ID), openapi.PaymentFailureCodeCancelled)
 	assert.Equal(t, "0.00", market.Customer.GetBalance())
+	assert.Zero(t, market.CountRows("notifications WHERE type = 'refund_issued'"))
 }
 
 func TestCancelPayment_RefusesToVoidTheCashOfAnOpenBooking(t *testing.T) {

@@ -45,7 +45,7 @@ func runOperation(t *testing.T, server *apitest.Server, heading string, replacem
 	return apitest.QueryValue[[]apitest.Object](server, strings.NewReplacer(replacements...).Replace(statement))
 }
 
-func TestOperations_EveryStatementRunsOnNewDatabase(t *testing.T) {
+func TestOperationsSQL_EveryStatementRunsOnNewDatabase(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 
@@ -54,7 +54,7 @@ func TestOperations_EveryStatementRunsOnNewDatabase(t *testing.T) {
 	}
 }
 
-func TestOperations_SwitchesAccountToDriverAndVerifiesIt(t *testing.T) {
+func TestOperationsSQL_SwitchesAccountToDriverAndVerifiesIt(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	client := server.SignUpCustomer(apitest.Object{"email": documentedEmail})
@@ -67,7 +67,7 @@ func TestOperations_SwitchesAccountToDriverAndVerifiesIt(t *testing.T) {
 	assert.Equal(t, []openapi.Service{"rubbish", "debris"}, driver.Services)
 }
 
-func TestOperations_SuspendsDriver(t *testing.T) {
+func TestOperationsSQL_SuspendsDriver(t *testing.T) {
 	t.Parallel()
 	f := startBookingFixture(t, "assigned")
 
@@ -77,7 +77,7 @@ func TestOperations_SuspendsDriver(t *testing.T) {
 	f.assertEndedWithRefund("cancelled", "driver_suspended")
 }
 
-func TestOperations_SetsAndWithdrawsPrice(t *testing.T) {
+func TestOperationsSQL_SetsAndWithdrawsPrice(t *testing.T) {
 	t.Parallel()
 	f := startBookingFixture(t, "pending")
 
@@ -89,7 +89,7 @@ func TestOperations_SetsAndWithdrawsPrice(t *testing.T) {
 	assert.Equal(t, "20.00", f.getBooking().TotalGhs.String())
 }
 
-func TestOperations_CreatesAndEndsPromoCode(t *testing.T) {
+func TestOperationsSQL_CreatesAndEndsPromoCode(t *testing.T) {
 	t.Parallel()
 	f := startBookingFixture(t, "pending")
 	promo := apitest.Object{"promoCode": "cleanghana"}
@@ -101,7 +101,7 @@ func TestOperations_CreatesAndEndsPromoCode(t *testing.T) {
 	f.customer.RequestQuote(promo).RequireError(openapi.ErrorCodePromoExpired)
 }
 
-func TestOperations_ListsAndResolvesProblemReport(t *testing.T) {
+func TestOperationsSQL_ListsAndResolvesProblemReport(t *testing.T) {
 	t.Parallel()
 	f := startBookingFixture(t, "completed")
 	f.postProblemReport().RequireSuccess()
@@ -115,7 +115,7 @@ func TestOperations_ListsAndResolvesProblemReport(t *testing.T) {
 	assert.Empty(t, runOperation(t, f.Server, "List open reports"))
 }
 
-func TestOperations_ListsJobAsStuckAfterThreeHours(t *testing.T) {
+func TestOperationsSQL_ListsJobAsStuckAfterThreeHours(t *testing.T) {
 	t.Parallel()
 	f := startBookingFixture(t, "in_progress")
 
@@ -127,7 +127,7 @@ func TestOperations_ListsJobAsStuckAfterThreeHours(t *testing.T) {
 	}
 }
 
-func TestOperations_EndsStuckBookingWithOrWithoutReport(t *testing.T) {
+func TestOperationsSQL_EndsStuckBookingWithOrWithoutReport(t *testing.T) {
 	t.Parallel()
 	for _, hasReport := range []bool{false, true} {
 		f := startBookingFixture(t, "arrived")
@@ -142,7 +142,7 @@ func TestOperations_EndsStuckBookingWithOrWithoutReport(t *testing.T) {
 	}
 }
 
-func TestOperations_FindsBookingByReference(t *testing.T) {
+func TestOperationsSQL_FindsBookingByReference(t *testing.T) {
 	t.Parallel()
 	f := startBookingFixture(t, "pending")
 
@@ -152,7 +152,7 @@ func TestOperations_FindsBookingByReference(t *testing.T) {
 	assert.Equal(t, f.id.String(), rows[0]["id"])
 }
 
-func TestOperations_ListsFlaggedPaymentButNotACreditedOne(t *testing.T) {
+func TestOperationsSQL_ListsFlaggedPaymentButNotACreditedOne(t *testing.T) {
 	t.Parallel()
 	market := apitest.StartMarketplace(t, alterSuccess(func(charge *payments.Charge) {
 		if charge.AmountMinor == 5000 {
@@ -170,9 +170,9 @@ func TestOperations_ListsFlaggedPaymentButNotACreditedOne(t *testing.T) {
 	assert.Subset(t, rows[0], apitest.Object{"reference": flagged.Reference, "received_minor": int64(4999), "received_currency": "NGN"})
 }
 
-func TestOperations_ListsBalanceOfDeletedAccountOnly(t *testing.T) {
+func TestOperationsSQL_ListsBalanceOfDeletedAccountOnly(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	server.SignUpCustomer().FundWallet("30.00")
 	deleteAccount(server.SignUpCustomer()).RequireSuccess()
 	preview := apitest.Decode[openapi.DeletionPreview](customer.Get("/me/deletion"))

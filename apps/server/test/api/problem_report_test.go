@@ -72,7 +72,7 @@ func TestProblemResolution_RefundsCompletedBookingOnceAcrossReplicas(t *testing.
 	f := startBookingFixture(t, "completed")
 	f.reportAndSetResolution("refunded")
 
-	runAllAtOnce(f.RunDueJobs, f.StartReplica().RunDueJobs)
+	runConcurrently(f.RunDueJobs, f.StartReplica().RunDueJobs)
 	f.RunDueJobs()
 
 	assert.Equal(t, openapi.BookingStatusCompleted, f.getBooking().Status)

@@ -45,7 +45,7 @@ func TestCreateReview_ConcurrentReviewsAllCountInAverage(t *testing.T) {
 		submissions = append(submissions, func() { job.postReview(stars) })
 	}
 
-	runAllAtOnce(submissions...)
+	runConcurrently(submissions...)
 
 	f.assertRating(3.25, 4)
 }

@@ -26,17 +26,17 @@ func requireNoLiveAccess(client *apitest.Client, job apitest.Job) {
 	client.MarkMessagesRead(job.ID, 1).RequireError(openapi.ErrorCodeNotFound)
 }
 
-func TestLiveJob_GivesAStrangerNothing(t *testing.T) {
+func TestLiveJob_GivesAnotherUserNothing(t *testing.T) {
 	t.Parallel()
 	server, job := startServerWithJob(t, openapi.BookingStatusPending)
-	stranger := server.SignUpCustomer()
-	socket := stranger.OpenSocket()
+	otherUser := server.SignUpCustomer()
+	socket := otherUser.OpenSocket()
 	socket.Send("join", apitest.Object{"bookingId": job.ID}).RequireError(openapi.ErrorCodeNotFound)
 
 	publishEveryBookingEvent(server, job)
 
 	require.Empty(t, socket.TakeEvents())
-	requireNoLiveAccess(stranger, job)
+	requireNoLiveAccess(otherUser, job)
 }
 
 func TestLiveJob_GivesAPreviousDriverNothing(t *testing.T) {

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"soako/internal/openapi"
 	"soako/test/apitest"
@@ -15,7 +16,7 @@ func buildJanuaryTime(day, hour int) time.Time {
 	return time.Date(2027, time.January, day, hour, 0, 0, 0, time.UTC)
 }
 
-func startSubscriber(t *testing.T) (*apitest.Server, *apitest.Client) {
+func startServerWithFundedCustomer(t *testing.T) (*apitest.Server, *apitest.Client) {
 	server := apitest.StartServer(t)
 	server.InsertPrices()
 	customer := server.SignUpCustomer()
@@ -25,7 +26,7 @@ func startSubscriber(t *testing.T) (*apitest.Server, *apitest.Client) {
 
 func TestCreateSubscription_ListsNextDatesAtTheDefaultTime(t *testing.T) {
 	t.Parallel()
-	_, customer := startSubscriber(t)
+	_, customer := startServerWithFundedCustomer(t)
 
 	subscription := customer.CreateSubscription(apitest.Object{"frequency": "fortnightly"})
 
@@ -35,7 +36,7 @@ func TestCreateSubscription_ListsNextDatesAtTheDefaultTime(t *testing.T) {
 
 func TestCreateSubscription_StartsTodayOnlyIfAtLeast60MinutesAhead(t *testing.T) {
 	t.Parallel()
-	_, customer := startSubscriber(t)
+	_, customer := startServerWithFundedCustomer(t)
 
 	inOneHour := customer.CreateSubscription(apitest.Object{"weekday": 1, "timeOfDay": "10:00"})
 	inHalfAnHour := customer.CreateSubscription(apitest.Object{"weekday": 1, "timeOfDay": "09:30"})
@@ -46,14 +47,14 @@ func TestCreateSubscription_StartsTodayOnlyIfAtLeast60MinutesAhead(t *testing.T)
 
 func TestCreateSubscription_AcceptsSunday(t *testing.T) {
 	t.Parallel()
-	_, customer := startSubscriber(t)
+	_, customer := startServerWithFundedCustomer(t)
 
 	assert.Equal(t, buildJanuaryTime(17, 7), customer.CreateSubscription(apitest.Object{"weekday": 0}).NextRunAt)
 }
 
 func TestCreateSubscription_RefusesTimeOutsideSchedulingHours(t *testing.T) {
 	t.Parallel()
-	_, customer := startSubscriber(t)
+	_, customer := startServerWithFundedCustomer(t)
 
 	response := customer.Post("/subscriptions", customer.BuildSubscriptionInput(apitest.Object{"timeOfDay": "05:30"}))
 
@@ -62,14 +63,14 @@ func TestCreateSubscription_RefusesTimeOutsideSchedulingHours(t *testing.T) {
 
 func TestCreateSubscription_RefusesAnotherUsersPlace(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 
 	customer.Post("/subscriptions", server.SignUpCustomer().BuildSubscriptionInput()).RequireError(openapi.ErrorCodeNotFound)
 }
 
 func TestSkipPickup_SkipsOneOccurrenceWhenRepeated(t *testing.T) {
 	t.Parallel()
-	_, customer := startSubscriber(t)
+	_, customer := startServerWithFundedCustomer(t)
 	subscription := customer.CreateSubscription()
 	request := apitest.Object{"nextRunAt": subscription.NextRunAt}
 
@@ -81,7 +82,7 @@ func TestSkipPickup_SkipsOneOccurrenceWhenRepeated(t *testing.T) {
 
 func TestResumeSubscription_ContinuesFromTheNextFutureOccurrence(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	subscription := customer.CreateSubscription()
 	customer.ChangeSubscription(subscription, "pause", nil)
 	server.AdvanceClock(14 * 24 * time.Hour)
@@ -93,7 +94,7 @@ func TestResumeSubscription_ContinuesFromTheNextFutureOccurrence(t *testing.T) {
 
 func TestResumeSubscription_RefusesCancelledSubscription(t *testing.T) {
 	t.Parallel()
-	_, customer := startSubscriber(t)
+	_, customer := startServerWithFundedCustomer(t)
 	subscription := customer.ChangeSubscription(customer.CreateSubscription(), "cancel", nil)
 
 	response := customer.Post("/subscriptions/"+subscription.ID.String()+"/resume", nil)
@@ -103,7 +104,7 @@ func TestResumeSubscription_RefusesCancelledSubscription(t *testing.T) {
 
 func TestPauseSubscription_NamesTheAlreadyGeneratedBooking(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	subscription := customer.CreateSubscription()
 	server.GetSubscriptionScheduler().GenerateNextPickup(subscription)
 
@@ -114,7 +115,7 @@ func TestPauseSubscription_NamesTheAlreadyGeneratedBooking(t *testing.T) {
 
 func TestDeletePlace_IsRefusedUntilItsSubscriptionIsCancelled(t *testing.T) {
 	t.Parallel()
-	_, customer := startSubscriber(t)
+	_, customer := startServerWithFundedCustomer(t)
 	subscription := customer.CreateSubscription()
 	placePath := "/places/" + subscription.PlaceID.String()
 	customer.Delete(placePath).RequireError(openapi.ErrorCodePlaceInUse)
@@ -122,4 +123,40 @@ func TestDeletePlace_IsRefusedUntilItsSubscriptionIsCancelled(t *testing.T) {
 	customer.ChangeSubscription(subscription, "cancel", nil)
 
 	customer.Delete(placePath).RequireSuccess()
+}
+
+func TestCreateSubscription_ChargesOnceForARepeatedRequest(t *testing.T) {
+	t.Parallel()
+	server, customer := startServerWithFundedCustomer(t)
+	input := customer.BuildSubscriptionInput(apitest.Object{"weekday": 2})
+	first := apitest.Decode[openapi.Subscription](customer.Post("/subscriptions", input))
+	server.RunDueJobs()
+
+	repeated := apitest.Decode[openapi.Subscription](customer.Post("/subscriptions", input))
+	server.RunDueJobs()
+
+	assert.Equal(t, first.ID, repeated.ID)
+	assert.Equal(t, "80.00", customer.GetBalance())
+}
+
+func TestCreateSubscription_RefusesThe21st(t *testing.T) {
+	t.Parallel()
+	_, customer := startServerWithFundedCustomer(t)
+	for range 20 {
+		customer.CreateSubscription()
+	}
+
+	customer.Post("/subscriptions", customer.BuildSubscriptionInput()).RequireError(openapi.ErrorCodeSubscriptionLimitReached)
+}
+
+// Generation locks the subscription and then the user, so a deletion that waited here could deadlock with it.
+func TestDeletePlace_IsRefusedWithoutWaitingForItsLockedSubscription(t *testing.T) {
+	t.Parallel()
+	server, customer := startServerWithFundedCustomer(t)
+	subscription := customer.CreateSubscription()
+	generation := server.DB.Begin()
+	defer generation.Rollback()
+	require.NoError(t, generation.Exec("SELECT FROM subscriptions FOR NO KEY UPDATE").Error)
+
+	customer.Delete("/places/" + subscription.PlaceID.String()).RequireError(openapi.ErrorCodePlaceInUse)
 }

@@ -15,8 +15,8 @@ import (
 	"soako/test/apitest"
 )
 
-// offsetFromOsu returns the point that lies the given distance north of the builders' bookings.
-func offsetFromOsu(meters float64) geo.Point {
+// getPointNorthOfOsu returns the point that lies the given distance north of the builders' bookings.
+func getPointNorthOfOsu(meters float64) geo.Point {
 	const metersPerDegree = 111_195
 	return geo.Point{Lat: apitest.Osu.Lat + meters/metersPerDegree, Lng: apitest.Osu.Lng}
 }
@@ -35,8 +35,8 @@ func TestReportLocation_MovesTheMarkerAndPushesNearbyOnce(t *testing.T) {
 
 	for _, meters := range []float64{900, 499, 300, 700, 100} {
 		server.AdvanceClock(10 * time.Second)
-		job.Driver.ReportLocation(offsetFromOsu(meters)).RequireSuccess()
-		require.InDelta(t, offsetFromOsu(meters).Lat, waitForLocation(socket).Lat, 1e-9)
+		job.Driver.ReportLocation(getPointNorthOfOsu(meters)).RequireSuccess()
+		require.InDelta(t, getPointNorthOfOsu(meters).Lat, waitForLocation(socket).Lat, 1e-9)
 	}
 
 	require.Equal(t, assignedAndNearby, job.Customer.ListPushedTypes())
@@ -46,7 +46,7 @@ func TestNearby_IsNotSentBeyond500Meters(t *testing.T) {
 	t.Parallel()
 	_, job := startServerWithJob(t, openapi.BookingStatusEnRoute)
 
-	job.Driver.ReportLocation(offsetFromOsu(501)).RequireSuccess()
+	job.Driver.ReportLocation(getPointNorthOfOsu(501)).RequireSuccess()
 
 	require.NotContains(t, job.Customer.ListPushedTypes(), openapi.NotificationTypeDriverNearby)
 }
@@ -55,9 +55,9 @@ func TestNearby_IsSentOnlyOnTheWay(t *testing.T) {
 	t.Parallel()
 	_, job := startServerWithJob(t, openapi.BookingStatusAssigned)
 
-	job.Driver.ReportLocation(offsetFromOsu(100)).RequireSuccess()
+	job.Driver.ReportLocation(getPointNorthOfOsu(100)).RequireSuccess()
 	job.Driver.AdvanceBooking(job.ID, openapi.BookingStatusArrived)
-	job.Driver.ReportLocation(offsetFromOsu(10)).RequireSuccess()
+	job.Driver.ReportLocation(getPointNorthOfOsu(10)).RequireSuccess()
 
 	require.NotContains(t, job.Customer.ListPushedTypes(), openapi.NotificationTypeDriverNearby)
 }
@@ -71,7 +71,7 @@ func TestNearby_IsSentOnceUnderConcurrentReports(t *testing.T) {
 	for index := range 8 {
 		at := server.Clock.Now().Add(time.Duration(index) * time.Second)
 		reporters.Go(func() {
-			assert.Equal(t, http.StatusNoContent, drivers[index%2].ReportLocationAt(offsetFromOsu(100), at).Status)
+			assert.Equal(t, http.StatusNoContent, drivers[index%2].ReportLocationAt(getPointNorthOfOsu(100), at).Status)
 		})
 	}
 	reporters.Wait()
@@ -84,11 +84,11 @@ func TestReportLocation_KeepsTheNewerPositionAndItsEstimate(t *testing.T) {
 	t.Parallel()
 	server, job := startServerWithJob(t, openapi.BookingStatusEnRoute)
 	server.Clock.Advance(30 * time.Second)
-	job.Driver.ReportLocation(offsetFromOsu(2000)).RequireSuccess()
+	job.Driver.ReportLocation(getPointNorthOfOsu(2000)).RequireSuccess()
 	socket := job.Customer.OpenJoinedSocket(job.ID)
 	server.Clock.Advance(time.Minute)
 
-	job.Driver.ReportLocationAt(offsetFromOsu(8000), apitest.StartTime.Add(10*time.Second)).RequireSuccess()
+	job.Driver.ReportLocationAt(getPointNorthOfOsu(8000), apitest.StartTime.Add(10*time.Second)).RequireSuccess()
 
 	tracking := job.Customer.GetTracking(job.ID)
 	require.Equal(t, apitest.StartTime.Add(30*time.Second), tracking.Position.At)
@@ -122,7 +122,7 @@ func TestEstimate_RefreshesEvery60Seconds(t *testing.T) {
 
 	var actualMinutes []int
 	for index := range 7 {
-		job.Driver.ReportLocation(offsetFromOsu(9990 - float64(index)*1000)).RequireSuccess()
+		job.Driver.ReportLocation(getPointNorthOfOsu(9990 - float64(index)*1000)).RequireSuccess()
 		actualMinutes = append(actualMinutes, *waitForLocation(socket).EtaMinutes)
 		server.Clock.Advance(10 * time.Second)
 	}
@@ -133,7 +133,7 @@ func TestEstimate_RefreshesEvery60Seconds(t *testing.T) {
 
 func TestEstimate_LeadsToTheDropPointAsSoonAsATowStarts(t *testing.T) {
 	t.Parallel()
-	drop := offsetFromOsu(9990)
+	drop := getPointNorthOfOsu(9990)
 	_, job := startServerWithJob(t, openapi.BookingStatusEnRoute, apitest.Object{
 		"service": "towing", "details": apitest.Object{"vehicleDescription": "Blue saloon"},
 		"dropLat": drop.Lat, "dropLng": drop.Lng,

@@ -17,7 +17,7 @@ type photoBooking struct {
 }
 
 func createPhotoBooking(t *testing.T) photoBooking {
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	b := photoBooking{
 		server: server, customer: customer, driver: server.CreateDriver(),
 		houseURL: customer.UploadPhoto(), bookingURL: customer.UploadPhoto(), chatURL: customer.UploadPhoto(),
@@ -48,16 +48,16 @@ func TestDownloadMedia_HidesUnattachedPhotoFromTheDriver(t *testing.T) {
 	b.driver.Get(b.customer.UploadPhoto()).RequireError(openapi.ErrorCodeNotFound)
 }
 
-func TestDownloadMedia_HidesPhotosFromStrangerPreviousDriverAndSignedOutSession(t *testing.T) {
+func TestDownloadMedia_HidesPhotosFromOtherUserPreviousDriverAndSignedOutSession(t *testing.T) {
 	t.Parallel()
 	b := createPhotoBooking(t)
-	stranger := b.server.SignUpCustomer()
+	otherUser := b.server.SignUpCustomer()
 
 	b.driver.DeclineBooking(b.booking.ID).RequireSuccess()
 	b.customer.Post("/auth/sign-out", nil).RequireSuccess()
 
 	for _, url := range b.listURLs() {
-		stranger.Get(url).RequireError(openapi.ErrorCodeNotFound)
+		otherUser.Get(url).RequireError(openapi.ErrorCodeNotFound)
 		b.driver.Get(url).RequireError(openapi.ErrorCodeNotFound)
 		b.customer.Get(url).RequireError(openapi.ErrorCodeUnauthenticated)
 	}

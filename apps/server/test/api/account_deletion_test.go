@@ -174,7 +174,7 @@ func TestDeleteAccount_IsRefusedWhileAPaymentIsPending(t *testing.T) {
 
 func TestDeleteAccount_ListsLateMoneyUnderThePreviewedClaimReference(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	customer.TopUp("50.00", apitest.PayByMobileMoney(fakegateway.SuffixSucceedsLate)).RequireSuccess()
 	server.AdvanceClock(5 * time.Minute)
 	preview := apitest.Decode[openapi.DeletionPreview](customer.Get("/me/deletion"))

@@ -86,7 +86,7 @@ func listMalformedSamples(sample operationSample, random *rand.Rand) []operation
 	return variants
 }
 
-func TestOperations_NeverAnswer5xxToMalformedValues(t *testing.T) {
+func TestEveryEndpoint_NeverAnswers5xxToMalformedValues(t *testing.T) {
 	t.Parallel()
 	account := createSampleAccount(t)
 	random := rand.New(rand.NewPCG(malformedInputSeed, 0))
@@ -105,7 +105,7 @@ func TestOperations_NeverAnswer5xxToMalformedValues(t *testing.T) {
 	assert.Empty(t, account.server.Log.GetErrors())
 }
 
-func TestOperations_RefuseMalformedBodies(t *testing.T) {
+func TestEveryEndpoint_RefusesMalformedBodies(t *testing.T) {
 	t.Parallel()
 	account := createSampleAccount(t)
 

@@ -27,7 +27,7 @@ func listPushTitles(server *apitest.Server, customer *apitest.Client) []string {
 
 func TestRunDueSubscriptions_BooksAndChargesTheWallet24HoursAhead(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 
 	server.GetSubscriptionScheduler().GenerateNextPickup(customer.CreateSubscription())
 
@@ -37,7 +37,7 @@ func TestRunDueSubscriptions_BooksAndChargesTheWallet24HoursAhead(t *testing.T) 
 
 func TestRunDueSubscriptions_BooksNothingEarlier(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	subscription := customer.CreateSubscription()
 
 	server.AdvanceClock(server.Clock.Until(subscription.NextRunAt) - 24*time.Hour - time.Second)
@@ -47,7 +47,7 @@ func TestRunDueSubscriptions_BooksNothingEarlier(t *testing.T) {
 
 func TestRunDueSubscriptions_OffersContactlessPickupToTheNearestDriver(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	server.CreateDriver(apitest.Object{"lat": apitest.Osu.Lat + 0.05})
 	nearestDriver := server.CreateDriver()
 
@@ -61,7 +61,7 @@ func TestRunDueSubscriptions_OffersContactlessPickupToTheNearestDriver(t *testin
 // Scenario 4.
 func TestRunDueSubscriptions_ChargesOnceWhenRunConcurrentlyAndAfterRestart(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	subscription := customer.CreateSubscription()
 	server.Clock.Advance(server.Clock.Until(subscription.NextRunAt) - 24*time.Hour)
 
@@ -79,7 +79,7 @@ func TestRunDueSubscriptions_ChargesOnceWhenRunConcurrentlyAndAfterRestart(t *te
 // Acceptance check 10.
 func TestRunDueSubscriptions_PausesAndNotifiesOnShortBalance(t *testing.T) {
 	t.Parallel()
-	server, _ := startSubscriber(t)
+	server, _ := startServerWithFundedCustomer(t)
 	customer := server.SignUpCustomer()
 
 	server.GetSubscriptionScheduler().GenerateNextPickup(customer.CreateSubscription())
@@ -91,7 +91,7 @@ func TestRunDueSubscriptions_PausesAndNotifiesOnShortBalance(t *testing.T) {
 
 func TestRunDueSubscriptions_BooksTheUnpaidPickupAfterTopUpAndResume(t *testing.T) {
 	t.Parallel()
-	server, _ := startSubscriber(t)
+	server, _ := startServerWithFundedCustomer(t)
 	customer := server.SignUpCustomer()
 	subscription := customer.CreateSubscription()
 	server.GetSubscriptionScheduler().GenerateNextPickup(subscription)
@@ -105,7 +105,7 @@ func TestRunDueSubscriptions_BooksTheUnpaidPickupAfterTopUpAndResume(t *testing.
 
 func TestRunDueSubscriptions_PausesWhenThePriceIsRemoved(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	subscription := customer.CreateSubscription()
 	server.ExecuteSQL("DELETE FROM price_rules")
 
@@ -116,7 +116,7 @@ func TestRunDueSubscriptions_PausesWhenThePriceIsRemoved(t *testing.T) {
 
 func TestRunDueSubscriptions_GeneratesNothingWhilePaused(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	subscription := customer.ChangeSubscription(customer.CreateSubscription(), "pause", nil)
 
 	server.GetSubscriptionScheduler().GenerateNextPickup(subscription)
@@ -126,7 +126,7 @@ func TestRunDueSubscriptions_GeneratesNothingWhilePaused(t *testing.T) {
 
 func TestRunDueSubscriptions_CatchesUpWithoutChargingPassedPickups(t *testing.T) {
 	t.Parallel()
-	server, customer := startSubscriber(t)
+	server, customer := startServerWithFundedCustomer(t)
 	customer.CreateSubscription()
 
 	server.AdvanceClock(server.Clock.Until(buildJanuaryTime(28, 2)))
@@ -137,7 +137,7 @@ func TestRunDueSubscriptions_CatchesUpWithoutChargingPassedPickups(t *testing.T)
 
 func TestRunDueSubscriptions_WarnsOnce48HoursAheadOnlyIfTheBalanceIsShort(t *testing.T) {
 	t.Parallel()
-	server, fundedCustomer := startSubscriber(t)
+	server, fundedCustomer := startServerWithFundedCustomer(t)
 	shortCustomer := server.SignUpCustomer()
 	fundedCustomer.CreateSubscription()
 	subscription := shortCustomer.CreateSubscription()
