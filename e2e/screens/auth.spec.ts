@@ -54,7 +54,7 @@ test('Home Setup', async ({ openApp }) => {
   await fillFields(page, { Landmark: 'Blue gate, opposite the pharmacy' });
   await page.route('**/media', (route) => route.abort(), { times: 3 });
   await takeHousePhoto(page);
-  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await expect(getButton(page, 'Retry')).toBeInViewport();
   await captureScreen(page, 'places-home-setup-upload-failed');
   await getButton(page, 'Retry').click();
   await expect(getButton(page, 'House photo 1')).toBeVisible();

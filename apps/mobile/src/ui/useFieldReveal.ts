@@ -2,7 +2,7 @@ import { createContext, useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { spacing } from '../theme';
 
-/** A text field reports its view while it has the focus, and null when it loses it. */
+/** A field reports its view while it has the focus or a failed upload, and null afterwards. */
 export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
 
 interface FieldReveal {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import { uploadPhoto } from '../../api/media';
@@ -9,6 +9,7 @@ import { colors, radii } from '../../theme';
 import { Banner } from '../Banner';
 import { IconButton } from '../IconButton';
 import { Column } from '../Stack';
+import { FocusedFieldContext } from '../useFieldReveal';
 import { Photo } from './Photo';
 import { PHOTO_TILE_SIZE, PhotoPicker } from './PhotoPicker';
 
@@ -26,6 +27,7 @@ export function PhotoField({ label, urls, onChange, maxCount = 1 }: PhotoFieldPr
     mutationFn: uploadPhoto,
     onSuccess: (url) => onChange([...urls, url]),
   });
+  const setFocusedField = useContext(FocusedFieldContext);
   const unsentUri = upload.isPending || upload.isError ? upload.variables : undefined;
   return (
     <Column>
@@ -69,11 +71,13 @@ export function PhotoField({ label, urls, onChange, maxCount = 1 }: PhotoFieldPr
         ) : null}
       </PhotoPicker>
       {upload.isError && (
-        <Banner
-          tone="error"
-          message={`The photo wasn’t sent. ${getErrorMessage(upload.error)}`}
-          action={{ label: 'Retry', onPress: () => upload.mutate(upload.variables) }}
-        />
+        <View ref={setFocusedField}>
+          <Banner
+            tone="error"
+            message={`The photo wasn’t sent. ${getErrorMessage(upload.error)}`}
+            action={{ label: 'Retry', onPress: () => upload.mutate(upload.variables) }}
+          />
+        </View>
       )}
     </Column>
   );
