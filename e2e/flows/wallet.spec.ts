@@ -28,7 +28,8 @@ test('scenario 6: an ambiguous or out-of-range amount is refused with the reason
   server,
   openApp,
 }) => {
-  const page = await openApp({ user: await server.createCustomer({ balanceGhs: '0' }) });
+  const customer = await server.createCustomer({ balanceGhs: '0' });
+  const page = await openApp({ user: customer });
   await openTopUp(page);
 
   for (const [text, expectedReason] of Object.entries({
@@ -41,7 +42,9 @@ test('scenario 6: an ambiguous or out-of-range amount is refused with the reason
     await getButton(page, 'Top up').click();
     await expectText(page, expectedReason);
   }
-  expect(await server.executeSql('SELECT id FROM payments')).toEqual([]);
+  expect(
+    await server.executeSql('SELECT id FROM payments WHERE user_id = $1', [customer.id]),
+  ).toEqual([]);
 });
 
 test('a quick top-up appears in the list, and its row opens the payment', async ({
