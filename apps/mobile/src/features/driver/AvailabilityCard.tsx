@@ -16,7 +16,7 @@ interface AvailabilityCardProps {
 }
 
 function getHint(isAvailable: boolean, hasConnection: boolean): string {
-  if (!hasConnection) return 'No connection. Offers can’t reach you';
+  if (!hasConnection) return 'No connection, so no new offers';
   return isAvailable ? 'Customers within 15 km can book you' : 'Go online to get jobs near you';
 }
 

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/types';
 import { formatDateTime, formatDay, formatTime } from '../../lib/dates';
 import { formatDistance } from '../../lib/distance';
-import { describeBooking } from '../services';
+import { debrisSizes, describeBooking } from '../services';
 
 type Booking = Schemas['Booking'];
 
@@ -46,8 +46,9 @@ export function summarizeLoad(job: Booking): string {
   const { details, photos } = job;
   return joinParts([
     describeBooking(job),
+    job.service === 'debris' && details.size && debrisSizes[details.size].unit,
     details.vehicleDescription ?? details.goodsDescription,
-    photos.length > 0 && `${photos.length} ${photos.length === 1 ? 'photo' : 'photos'}`,
+    photos.length > 0 && `${photos.length}\u00A0${photos.length === 1 ? 'photo' : 'photos'}`,
   ]);
 }
 
