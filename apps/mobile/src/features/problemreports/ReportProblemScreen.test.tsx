@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { fakeApi, getRequestBodies } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/render';
 import { ReportProblemScreen } from './ReportProblemScreen';
@@ -8,8 +8,8 @@ const REPORTS_PATH = '/bookings/booking-1/problem-reports';
 async function sendReport(reasonTitle: string) {
   fakeApi.onPost(REPORTS_PATH).reply(201);
   await renderScreen(ReportProblemScreen, { params: { bookingId: 'booking-1' } });
-  fireEvent.press(screen.getByRole('radio', { name: reasonTitle }));
-  fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
+  await userEvent.press(screen.getByRole('radio', { name: reasonTitle }));
+  await userEvent.press(screen.getByRole('button', { name: 'Send report' }));
 }
 
 test('a listed reason needs neither note nor photo', async () => {
