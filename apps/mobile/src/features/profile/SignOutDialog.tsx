@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { signOut } from '../../api/signOut';
-import { ConfirmDialog } from '../../ui';
+import { Banner, ConfirmDialog } from '../../ui';
+import { useOutboxStore } from '../chat/outbox';
+import { useStageQueue } from '../driver/stageQueue';
 
 interface SignOutDialogProps {
   visible: boolean;
@@ -10,6 +12,8 @@ interface SignOutDialogProps {
 
 export function SignOutDialog({ visible, onCancel }: SignOutDialogProps): ReactElement {
   const mutation = useMutation({ mutationFn: signOut });
+  const hasUnsentChanges = useStageQueue((state) => state.changes.length > 0);
+  const hasUnsentMessages = useOutboxStore((state) => state.messages.length > 0);
   return (
     <ConfirmDialog
       visible={visible}
@@ -21,6 +25,13 @@ export function SignOutDialog({ visible, onCancel }: SignOutDialogProps): ReactE
       loading={mutation.isPending}
       onConfirm={() => mutation.mutate()}
       onCancel={onCancel}
-    />
+    >
+      {(hasUnsentChanges || hasUnsentMessages) && (
+        <Banner
+          tone="warning"
+          message={`Some ${hasUnsentChanges ? 'job updates' : 'messages'} aren’t sent yet. Signing out deletes them.`}
+        />
+      )}
+    </ConfirmDialog>
   );
 }
