@@ -12,6 +12,7 @@ import {
   Screen,
   useLastUpdatedLabel,
 } from '../../ui';
+import { NotificationsOffBanner } from '../notifications';
 import { SubscriptionCard } from './SubscriptionCard';
 import { SubscriptionDialog, type SubscriptionChange } from './SubscriptionDialog';
 import { WalletRow } from './SubscriptionFunding';
@@ -59,6 +60,10 @@ export function SubscriptionsScreen(): ReactElement {
       >
         {(subscriptions) => (
           <>
+            <NotificationsOffBanner
+              asksOnMount
+              message="Notifications are off. We can’t warn you when your balance is low."
+            />
             {subscriptions.map((subscription, index) => (
               <SubscriptionCard
                 key={subscription.id}
