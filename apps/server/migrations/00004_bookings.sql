@@ -16,6 +16,8 @@ CREATE TABLE drivers (
     rating_avg   double precision NOT NULL DEFAULT 0 CHECK (rating_avg BETWEEN 0 AND 5),
     rating_count integer NOT NULL DEFAULT 0 CHECK (rating_count >= 0),
     search_position point GENERATED ALWAYS AS (CASE WHEN online THEN point(lng, lat) ELSE round_position(lng, lat) END) STORED,
+    -- Contactless pickups go to rubbish drivers, so contactless alone would match no booking.
+    CONSTRAINT drivers_contactless_needs_rubbish CHECK ('rubbish' = ANY (services) OR 'contactless' <> ALL (services)),
     CONSTRAINT drivers_whole_position CHECK (num_nulls(lat, lng, location_at) IN (0, 3))
 );
 CREATE INDEX drivers_search_now ON drivers USING gist (search_position) WHERE verified AND online;

@@ -13,8 +13,6 @@ import (
 	"soako/internal/database"
 	"soako/internal/notifications"
 	"soako/internal/openapi"
-	"soako/internal/pricing"
-	"soako/internal/wallet"
 )
 
 const (
@@ -71,26 +69,4 @@ func (s *Service) generatePickup(tx *database.Tx, row *subscription, now time.Ti
 		return err
 	}
 	return s.Notifications.Notify(tx, draft)
-}
-
-func (s *Service) warnAboutLowBalance(tx *database.Tx, row *subscription) error {
-	if err := tx.Model(row).Update("warned_for", row.NextRunAt).Error; err != nil {
-		return err
-	}
-	rule, err := pricing.FindRule(tx.DB, row.getService(), string(row.Size))
-	if apperror.HasCode(err, openapi.ErrorCodeServiceUnpriced) {
-		return nil
-	}
-	if err != nil {
-		return err
-	}
-	if err := wallet.RequireBalance(tx.DB, row.CustomerID, rule.BaseGhs); !apperror.HasCode(err, openapi.ErrorCodeBalanceInsufficient) {
-		return err
-	}
-	return s.Notifications.Notify(tx, notifications.Draft{
-		UserID: row.CustomerID, SubscriptionID: &row.ID,
-		Type: openapi.NotificationTypeSubscriptionBalanceLow, Title: "Top up for your next pickup",
-		Body: fmt.Sprintf("Your pickup on %s costs %s. We charge your wallet a day before.",
-			accra.FormatDateTime(row.NextRunAt), rule.BaseGhs.Format()),
-	})
 }

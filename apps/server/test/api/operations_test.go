@@ -184,3 +184,13 @@ func TestOperationsSQL_ListsBalanceOfDeletedAccountOnly(t *testing.T) {
 	assert.Equal(t, preview.ClaimReference, rows[0]["claim_reference"])
 	assert.EqualValues(t, 100, rows[0]["balance_ghs"])
 }
+
+func TestDriversTable_RefusesContactlessWithoutRubbish(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	server.CreateDriver()
+
+	err := server.DB.Exec("UPDATE drivers SET services = '{contactless}'").Error
+
+	assert.ErrorContains(t, err, "drivers_contactless_needs_rubbish")
+}

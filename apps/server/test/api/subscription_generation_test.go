@@ -147,3 +147,16 @@ func TestRunDueSubscriptions_WarnsOnce48HoursAheadOnlyIfTheBalanceIsShort(t *tes
 	assert.Equal(t, []string{"Top up for your next pickup"}, listPushTitles(server, shortCustomer))
 	assert.Empty(t, listPushTitles(server, fundedCustomer))
 }
+
+func TestRunDueSubscriptions_WarnsWhenAnEarlierPickupWillUseTheBalance(t *testing.T) {
+	t.Parallel()
+	server, _ := startServerWithFundedCustomer(t)
+	customer := server.SignUpCustomer()
+	customer.FundWallet("30.00")
+	customer.CreateSubscription()
+	laterSubscription := customer.CreateSubscription(apitest.Object{"timeOfDay": "10:00"})
+
+	server.AdvanceClock(server.Clock.Until(laterSubscription.NextRunAt) - 48*time.Hour)
+
+	assert.Equal(t, []string{"Top up for your next pickup"}, listPushTitles(server, customer))
+}
