@@ -52,7 +52,7 @@ func Open(ctx context.Context, settings config.Database) (*gorm.DB, error) {
 func configureCodecs(_ context.Context, connection *pgx.Conn) error {
 	for _, dataType := range []*pgtype.Type{
 		{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}},
-		// Ids and amounts reach the driver as text, and converting them to binary takes a tenth of a checkout's CPU time.
+		// Ids and amounts reach the driver as text, which it would otherwise parse and encode again as binary.
 		{Name: "uuid", OID: pgtype.UUIDOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}},
 		{Name: "numeric", OID: pgtype.NumericOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.NumericCodec{}}},
 	} {
