@@ -2,7 +2,12 @@ import * as Notifications from 'expo-notifications';
 import { notifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
   setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ status: 'denied', canAskAgain: true }),
+  requestPermissionsAsync: async () => ({ status: 'denied', canAskAgain: true }),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -17,4 +22,19 @@ test('reports the tap that started the app, and clears it', () => {
   notifications.subscribeToTaps(listener);
   expect(listener).toHaveBeenCalledWith(data);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('reports a denial before the first prompt as undetermined', async () => {
+  expect(await notifications.getPermission()).toBe('undetermined');
+});
+
+test('reports a denial after the first prompt as denied', async () => {
+  await notifications.requestPermission();
+  expect(await notifications.getPermission()).toBe('denied');
+});
+
+test('shows an alert with sound', async () => {
+  await notifications.showAlert({ title: 'New request', body: 'Osu', data: {} });
+  const [request] = jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall!;
+  expect(request.content).toMatchObject({ title: 'New request', sound: true });
 });

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -6,6 +7,8 @@ import { createPermissionAdapter } from './permissions';
 
 // app.config.ts makes this the channel of remote notifications too.
 const CHANNEL_ID = 'updates';
+// Outlives a session, as the permission does.
+const PROMPT_SHOWN_KEY = 'notificationPromptShown';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -24,12 +27,25 @@ async function createChannel(): Promise<void> {
   });
 }
 
+const systemPermission = createPermissionAdapter(
+  Notifications.getPermissionsAsync,
+  Notifications.requestPermissionsAsync,
+);
+
 export const notifications: NotificationAdapter = {
-  ...createPermissionAdapter(Notifications.getPermissionsAsync, async () => {
+  async getPermission() {
+    const permission = await systemPermission.getPermission();
+    if (permission !== 'denied') return permission;
+    // From Android 13, expo-notifications also reports `denied` before the first prompt.
+    return (await AsyncStorage.getItem(PROMPT_SHOWN_KEY)) ? 'denied' : 'undetermined';
+  },
+
+  async requestPermission() {
     // Android 13 shows no permission prompt until a channel exists.
     await createChannel();
-    return Notifications.requestPermissionsAsync();
-  }),
+    await AsyncStorage.setItem(PROMPT_SHOWN_KEY, 'true');
+    return systemPermission.requestPermission();
+  },
 
   async getDeviceToken() {
     if (isRunningInExpoGo()) return null;
@@ -38,9 +54,13 @@ export const notifications: NotificationAdapter = {
     return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(data) };
   },
 
-  async showAlert(content) {
+  async showAlert(alert) {
     await createChannel();
-    await Notifications.scheduleNotificationAsync({ content, trigger: { channelId: CHANNEL_ID } });
+    await Notifications.scheduleNotificationAsync({
+      // iOS is silent unless the content names a sound.
+      content: { ...alert, sound: true },
+      trigger: { channelId: CHANNEL_ID },
+    });
   },
 
   dismissAlerts: Notifications.dismissAllNotificationsAsync,
