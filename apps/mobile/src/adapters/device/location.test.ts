@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { location } from './location';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -7,11 +8,18 @@ jest.mock('expo-location', () => ({
   Accuracy: {},
   ActivityType: {},
   getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+  hasServicesEnabledAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   getCurrentPositionAsync: () => new Promise(() => undefined),
   hasStartedLocationUpdatesAsync: async () => true,
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
+
+beforeEach(() => {
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true);
+});
 
 function deliverFix(timestamp: number) {
   const runTask = jest.mocked(defineTask).mock.calls[0][1];
@@ -27,6 +35,31 @@ test.each([
 ])('reports status %s with canAskAgain %s as %s', async (status, canAskAgain, expected) => {
   jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ status, canAskAgain });
   expect(await location.getPermission()).toBe(expected);
+});
+
+describe('with location services off on Android', () => {
+  let platform: jest.ReplaceProperty<string>;
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ status: 'granted' });
+    jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false);
+  });
+  afterEach(() => platform.restore());
+
+  test('reports a granted permission as denied', async () => {
+    expect(await location.getPermission()).toBe('denied');
+  });
+
+  test('grants a request when the user turns the services on', async () => {
+    jest.mocked(Location.enableNetworkProviderAsync).mockResolvedValue();
+    expect(await location.requestPermission()).toBe('granted');
+  });
+
+  test('denies a request when the user leaves the services off', async () => {
+    jest.mocked(Location.enableNetworkProviderAsync).mockRejectedValue(new Error('declined'));
+    expect(await location.requestPermission()).toBe('denied');
+  });
 });
 
 test('reports at most one position per interval', async () => {

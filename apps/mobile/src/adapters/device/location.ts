@@ -1,7 +1,8 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { colors } from '../../theme';
-import type { LocationAdapter, Position } from '../types';
+import type { LocationAdapter, PermissionState, Position } from '../types';
 import { createPermissionAdapter } from './permissions';
 
 const TASK_NAME = 'driver-location';
@@ -34,11 +35,35 @@ defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, e
 
 // Updates that start in the foreground continue with the screen off under the
 // while-in-use permission, so the app never asks for background location.
+const appPermission = createPermissionAdapter(
+  Location.getForegroundPermissionsAsync,
+  Location.requestForegroundPermissionsAsync,
+);
+
+/** With location services off, Android keeps the permission and starts updates that never arrive. */
+async function areServicesOff(permission: PermissionState): Promise<boolean> {
+  return (
+    Platform.OS === 'android' &&
+    permission === 'granted' &&
+    !(await Location.hasServicesEnabledAsync())
+  );
+}
+
 export const location: LocationAdapter = {
-  ...createPermissionAdapter(
-    Location.getForegroundPermissionsAsync,
-    Location.requestForegroundPermissionsAsync,
-  ),
+  async getPermission() {
+    const permission = await appPermission.getPermission();
+    return (await areServicesOff(permission)) ? 'denied' : permission;
+  },
+
+  async requestPermission() {
+    const permission = await appPermission.requestPermission();
+    if (!(await areServicesOff(permission))) return permission;
+    // Shows the system's dialog, and rejects when the user declines it.
+    return Location.enableNetworkProviderAsync().then(
+      () => 'granted',
+      () => 'denied',
+    );
+  },
 
   getCurrentPosition: () =>
     new Promise((resolve, reject) => {
