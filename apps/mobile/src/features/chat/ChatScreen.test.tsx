@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { buildBooking } from '../../../test/builders';
 import { buildError, buildPage, fakeApi, getRequestBodies } from '../../../test/fakeApi';
 import { FakeSocketServer, TEST_SOCKET_URL } from '../../../test/FakeSocketServer';
@@ -175,6 +176,13 @@ test('keeps a refused message with the reason', async () => {
   typeAndSend('Are you close?');
   expect(await screen.findByText(/^Too many tries/)).toBeOnTheScreen();
   expect(screen.getByText('Are you close?')).toBeOnTheScreen();
+});
+
+test('offers the photo sources outside a modal', async () => {
+  await openChat();
+  fireEvent.press(screen.getByRole('button', { name: 'Add a photo' }));
+  await screen.findByText('Gallery');
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
 test('keeps a photo whose upload failed', async () => {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, TextInput } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { colors, radii, sizes, spacing, textStyles } from '../../theme';
-import { BottomSheet, Chip, FieldError, IconButton, PhotoPicker, Row } from '../../ui';
+import { Chip, FieldError, IconButton, PhotoPicker, Row } from '../../ui';
 import { useDraftStore } from './drafts';
 import { sendMessage } from './outbox';
 
@@ -25,10 +25,23 @@ export function Composer({ bookingId, quickReplies }: ComposerProps): ReactEleme
     sendMessage(bookingId, { text });
     setDraft('');
   };
+  const togglePicker = (): void => {
+    Keyboard.dismiss();
+    setIsPickerOpen(!isPickerOpen);
+  };
 
   return (
     <>
-      {draft === '' && (
+      {isPickerOpen && (
+        // Not in a sheet: iOS cannot dismiss a modal while the camera or gallery above it is closing.
+        <PhotoPicker
+          onPick={(photoUri) => {
+            setIsPickerOpen(false);
+            sendMessage(bookingId, { photoUri });
+          }}
+        />
+      )}
+      {!isPickerOpen && draft === '' && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -48,9 +61,10 @@ export function Composer({ bookingId, quickReplies }: ComposerProps): ReactEleme
       <FieldError message={isTooLong ? 'A message can have up to 1,000 characters.' : undefined} />
       <Row gap="sm" align="flex-end">
         <IconButton
-          icon="camera-outline"
+          icon={isPickerOpen ? 'close' : 'camera-outline'}
           label="Add a photo"
-          onPress={() => setIsPickerOpen(true)}
+          aria-expanded={isPickerOpen}
+          onPress={togglePicker}
         />
         <TextInput
           aria-label="Message"
@@ -58,6 +72,7 @@ export function Composer({ bookingId, quickReplies }: ComposerProps): ReactEleme
           multiline
           value={draft}
           onChangeText={setDraft}
+          onFocus={() => setIsPickerOpen(false)}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accentText}
@@ -72,18 +87,6 @@ export function Composer({ bookingId, quickReplies }: ComposerProps): ReactEleme
           onPress={sendDraft}
         />
       </Row>
-      <BottomSheet
-        visible={isPickerOpen}
-        title="Send a photo"
-        onClose={() => setIsPickerOpen(false)}
-      >
-        <PhotoPicker
-          onPick={(photoUri) => {
-            setIsPickerOpen(false);
-            sendMessage(bookingId, { photoUri });
-          }}
-        />
-      </BottomSheet>
     </>
   );
 }
