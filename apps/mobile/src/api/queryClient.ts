@@ -8,8 +8,8 @@ import {
 import type { Unsubscribe } from '../adapters';
 import { useSessionStore } from '../stores/session';
 import { isTransientError } from './ApiError';
+import { CACHE_MAX_AGE_MS, serializeCache } from './serializeCache';
 
-const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 // Card references are kept in the secure store instead.
 const UNPERSISTED_KEYS: unknown[] = ['lookup', 'cards'];
 
@@ -27,6 +27,7 @@ export const queryClient = new QueryClient({
 
 const persister = createAsyncStoragePersister({
   key: 'queryCache',
+  serialize: serializeCache,
   storage: {
     getItem: (key) => AsyncStorage.getItem(key),
     removeItem: (key) => AsyncStorage.removeItem(key),
