@@ -39,9 +39,14 @@ export function formatDate(instant: ConfigType): string {
   return time.format(time.year() === toAccraTime().year() ? 'ddd D MMM' : 'ddd D MMM YYYY');
 }
 
+/** In UTC, because `startOf` in a named zone makes several Intl calls, which are slow under Hermes. */
+function getCalendarDay(instant?: ConfigType): Dayjs {
+  return dayjs.utc(toAccraTime(instant).format('YYYY-MM-DD'));
+}
+
 /** "Today", "Tomorrow", "Yesterday" or the date. */
 export function formatDay(instant: ConfigType): string {
-  const dayOffset = toAccraTime(instant).startOf('day').diff(toAccraTime().startOf('day'), 'day');
+  const dayOffset = getCalendarDay(instant).diff(getCalendarDay(), 'day');
   return ['Yesterday', 'Today', 'Tomorrow'][dayOffset + 1] ?? formatDate(instant);
 }
 

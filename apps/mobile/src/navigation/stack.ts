@@ -8,5 +8,10 @@ import type { StackRoutes } from './routes';
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function useStackOptions(): NativeStackNavigationOptions {
-  return { headerShown: false, animation: useReducedMotion() ? 'none' : 'default' };
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'default',
+    // From iOS 26 a swipe anywhere goes back by default, which competes with panning a map.
+    fullScreenGestureEnabled: false,
+  };
 }

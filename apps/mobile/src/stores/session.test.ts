@@ -1,5 +1,11 @@
 import { buildUser } from '../../test/builders';
-import { endSession, revokeSession, startSession, useSessionStore } from './session';
+import {
+  endSession,
+  restoreSession,
+  revokeSession,
+  startSession,
+  useSessionStore,
+} from './session';
 
 beforeEach(() => startSession({ token: 'test-token', user: buildUser() }));
 
@@ -13,4 +19,10 @@ test('a refused revocation keeps the session', async () => {
     'refused',
   );
   expect(useSessionStore.getState().token).toBe('test-token');
+});
+
+test('a restored session is not a new account', async () => {
+  await startSession({ token: 'test-token', user: buildUser() }, { isNewAccount: true });
+  await restoreSession();
+  expect(useSessionStore.getState().isNewAccount).toBe(false);
 });

@@ -34,7 +34,10 @@ export function registerSessionCleanup(cleanup: () => unknown): void {
 /** Needs no network: the user is stored with the token. */
 export async function restoreSession(): Promise<void> {
   const storedSession = await getAdapters().secureStore.getItem(STORAGE_KEY);
-  if (storedSession) useSessionStore.setState(JSON.parse(storedSession) as Schemas['Session']);
+  if (!storedSession) return;
+  const session = JSON.parse(storedSession) as Schemas['Session'];
+  // Android can start the app again in a process that still holds the state of a sign-up.
+  useSessionStore.setState({ ...session, isNewAccount: false });
 }
 
 export async function startSession(

@@ -12,7 +12,7 @@ import { Text } from './Text';
 interface BottomSheetProps {
   visible: boolean;
   title: string;
-  /** Called by the close button, the backdrop and Android Back. */
+  /** Called by the close button, the backdrop, Android Back and VoiceOver's escape gesture. */
   onClose: () => void;
   footer?: ReactNode;
   children?: ReactNode;
@@ -40,6 +40,7 @@ export function BottomSheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
+        onAccessibilityEscape={onClose}
         style={styles.backdrop}
       >
         <Pressable

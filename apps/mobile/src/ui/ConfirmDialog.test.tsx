@@ -23,6 +23,12 @@ test('Android Back cancels the dialog', async () => {
   expect(onCancel).toHaveBeenCalled();
 });
 
+test("VoiceOver's escape gesture cancels the dialog", async () => {
+  const { onCancel } = await renderDialog(false);
+  fireEvent(screen.getByText('Delete?'), 'accessibilityEscape');
+  expect(onCancel).toHaveBeenCalled();
+});
+
 test('ignores a second confirmation while the first is running', async () => {
   const { onConfirm } = await renderDialog(true);
   fireEvent.press(screen.getByRole('button', { name: 'Delete' }));

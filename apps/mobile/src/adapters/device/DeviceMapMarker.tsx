@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { AnimatedRegion, Marker, MarkerAnimated, type LatLng } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { motion } from '../../theme';
@@ -31,8 +32,10 @@ function GlidingMarker({ coordinates, label, anchor, view }: MapMarker): ReactEl
 }
 
 export function DeviceMapMarker(marker: MapMarker): ReactElement {
-  const { coordinates, label, anchor, view, onDragEnd } = marker;
-  if (!onDragEnd) return <GlidingMarker {...marker} />;
+  const { coordinates, label, anchor, onDragEnd } = marker;
+  // The native marker takes its size from its first native child, which view flattening would change.
+  const view = <View collapsable={false}>{marker.view}</View>;
+  if (!onDragEnd) return <GlidingMarker {...marker} view={view} />;
   return (
     <Marker
       draggable

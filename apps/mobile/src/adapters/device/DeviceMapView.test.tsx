@@ -66,6 +66,20 @@ test('reports the coordinates of a press', () => {
   expect(onPress).toHaveBeenCalledWith(TEMA);
 });
 
+test('reports a press on a point of interest', () => {
+  const onPress = jest.fn();
+  renderReadyMap({ onPress });
+  fireEvent(getMap(), 'poiClick', TEMA_EVENT);
+  expect(onPress).toHaveBeenCalledWith(TEMA);
+});
+
+test('ignores a press on a marker', () => {
+  const onPress = jest.fn();
+  renderReadyMap({ onPress });
+  fireEvent.press(getMap(), { nativeEvent: { ...TEMA_EVENT.nativeEvent, action: 'marker-press' } });
+  expect(onPress).not.toHaveBeenCalled();
+});
+
 test('draws the route', () => {
   renderReadyMap({ route: [OSU, TEMA] });
   expect(screen.UNSAFE_getByType(Polyline).props.coordinates).toEqual([

@@ -71,7 +71,12 @@ export function DeviceMapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onPress={(event) => onPress?.(toCoordinates(event.nativeEvent.coordinate))}
+      onPress={({ nativeEvent: { action, coordinate } }) => {
+        // Android also reports a press on a marker to the map.
+        if (action !== 'marker-press') onPress?.(toCoordinates(coordinate));
+      }}
+      // A press on the name of a shop or a school does not reach onPress.
+      onPoiClick={(event) => onPress?.(toCoordinates(event.nativeEvent.coordinate))}
     >
       {route && (
         <Polyline coordinates={route.map(toLatLng)} strokeColor={colors.accent} strokeWidth={5} />

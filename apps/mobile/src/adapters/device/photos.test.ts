@@ -14,9 +14,11 @@ test.each([
   const resize = jest.fn();
   jest.mocked(ImageManipulator.manipulate).mockReturnValue({
     resize,
+    release: jest.fn(),
     renderAsync: async () => ({
       width,
       height,
+      release: jest.fn(),
       saveAsync: async () => ({ uri: 'file:///a.jpg' }),
     }),
   });

@@ -11,11 +11,15 @@ export const photos: PhotoAdapter = {
 
   async resizeToJpeg(uri, maxDimension) {
     const context = ImageManipulator.manipulate(uri);
-    const { width, height } = await context.renderAsync();
+    const original = await context.renderAsync();
+    const { width, height } = original;
     if (Math.max(width, height) > maxDimension)
       context.resize(width > height ? { width: maxDimension } : { height: maxDimension });
     const image = await context.renderAsync();
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 })).uri;
+    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 });
+    // A decoded 12-megapixel photo holds 48 MB of native memory until it is released.
+    for (const nativeObject of [context, original, image]) nativeObject.release();
+    return jpeg.uri;
   },
 
   async createUploadBody(uri) {
