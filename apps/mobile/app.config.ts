@@ -87,7 +87,8 @@ export default function createConfig(): ExpoConfig {
             'Soako uses your location to find your address and, for drivers, to show customers where you are.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // expo-location links Core Motion, and App Store Connect rejects a build without this text.
+          motionUsagePermission: 'Soako does not read your motion or fitness activity.',
           isAndroidForegroundServiceEnabled: true,
           isIosBackgroundLocationEnabled: true,
         },

@@ -77,6 +77,10 @@ test('iOS explains each permission in use in the words of the app', () => {
   }
 });
 
+test('iOS has the motion text that App Store Connect requires for expo-location', () => {
+  assert.match(ios.infoPlist.NSMotionUsageDescription, /^Soako /);
+});
+
 test('iOS refuses plain HTTP outside the local network', () => {
   assert.equal(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 });
