@@ -97,3 +97,13 @@ test('does not reconnect after the session is revoked', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
   expect(server.connectionCount).toBe(1);
 });
+
+test('closes a connection whose handshake completes after a disconnect', () => {
+  const webSocket = { close: jest.fn(), onopen: () => undefined };
+  Object.assign(globalThis, { WebSocket: jest.fn(() => webSocket) });
+  client.connect(TEST_SOCKET_URL, 'test-token');
+  client.disconnect();
+  webSocket.close.mockClear();
+  webSocket.onopen();
+  expect(webSocket.close).toHaveBeenCalled();
+});

@@ -162,7 +162,9 @@ export class SocketClient {
     const { webSocket } = this;
     if (!webSocket) return;
     this.webSocket = undefined;
-    webSocket.onopen = webSocket.onmessage = webSocket.onclose = () => undefined;
+    webSocket.onmessage = webSocket.onclose = () => undefined;
+    // Android ignores a close during the handshake, and would keep the connection for good.
+    webSocket.onopen = () => webSocket.close();
     webSocket.close();
     const error = new ApiError({ code: 'network', message: 'socket closed before the ack' });
     this.pendingAcks.forEach((settle) => settle(error));
