@@ -23,6 +23,8 @@ const (
 	relayPlatformIOS      = 1
 	relayPlatformAndroid  = 2
 	maxRelayResponseBytes = 1 << 20
+	// androidChannelID is the app's channel. Without it, expo-notifications adds a channel of its own in the foreground.
+	androidChannelID = "updates"
 )
 
 // invalidTokenPattern matches the errors with which APNs and FCM refuse a token for good.
@@ -122,7 +124,7 @@ func (c *RelayClient) buildEntry(device deviceToken, title, body string, data ma
 	}
 	entry.Android.TTL = fmt.Sprintf("%.0fs", lifetime.Seconds())
 	encodedData, _ := json.Marshal(data) // A map of strings always encodes.
-	entry.Platform, entry.Data = relayPlatformAndroid, map[string]any{"body": string(encodedData)}
+	entry.Platform, entry.Data = relayPlatformAndroid, map[string]any{"body": string(encodedData), "channelId": androidChannelID}
 	return entry
 }
 

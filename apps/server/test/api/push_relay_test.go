@@ -93,7 +93,7 @@ func TestRelay_GetsAnEntryInEachPlatformsFormat(t *testing.T) {
 		}),
 		apitest.Merge(common, apitest.Object{
 			"platform": 2.0, "tokens": []any{"pixel"}, "android": apitest.Object{"ttl": "600s"},
-			"data": apitest.Object{"body": `{"notificationId":"` + id + `","type":"driver_arrived"}`},
+			"data": apitest.Object{"body": `{"notificationId":"` + id + `","type":"driver_arrived"}`, "channelId": "updates"},
 		}),
 	}, actual)
 }

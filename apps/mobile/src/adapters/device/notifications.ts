@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import type { NotificationAdapter } from '../types';
 import { createPermissionAdapter } from './permissions';
 
-// app.config.ts makes this the channel of remote notifications too.
+// app.config.ts and the server's push relay name this channel too.
 const CHANNEL_ID = 'updates';
 // Outlives a session, as the permission does.
 const PROMPT_SHOWN_KEY = 'notificationPromptShown';
