@@ -52,6 +52,14 @@ export async function submitSignIn(page: Page, email: string, password = PASSWOR
   await getButton(page, 'Sign in').click();
 }
 
+/** From a screen with the menu button. Ends on Welcome. */
+export async function signOut(page: Page) {
+  await getButton(page, 'Open menu').click();
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await expect(getButton(page, 'Create account')).toBeVisible();
+}
+
 /** In the open address search. */
 export async function chooseAddress(page: Page, name: string) {
   await getField(page, 'Area, street or landmark').fill(name);

@@ -3,9 +3,13 @@ import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 import { getAdapters, installAdapters, type Adapters, type Unsubscribe } from './adapters';
 import { clearQueryCache, persistQueryCache, restoreQueryCache } from './api/queryClient';
+import { sendPendingRevocations } from './api/signOut';
 import { socket } from './api/socket';
 import { useConnectionStore } from './stores/connection';
 import { registerSessionCleanup, restoreSession, useSessionStore } from './stores/session';
+
+// The network can be up while the server is unreachable, and no event reports its recovery.
+const REVOCATION_RETRY_INTERVAL_MS = 60_000;
 
 let stopPersisting: Unsubscribe | undefined;
 
@@ -27,6 +31,11 @@ function restartSessionServices(): void {
   socket.connect(`${getAdapters().network.apiUrl.replace(/^http/, 'ws')}/ws`, token);
 }
 
+function resumeNetworkTasks(): void {
+  socket.reconnectNow();
+  void sendPendingRevocations();
+}
+
 async function restoreStoredState(): Promise<void> {
   await restoreSession();
   const { user } = useSessionStore.getState();
@@ -42,20 +51,23 @@ export async function startApp(adapters: Adapters): Promise<Unsubscribe> {
   );
   restartSessionServices();
 
+  void sendPendingRevocations();
+  const revocationTimer = setInterval(sendPendingRevocations, REVOCATION_RETRY_INTERVAL_MS);
   const unsubscribeFromSession = useSessionStore.subscribe((state, previous) => {
     if (state.token !== previous.token) restartSessionServices();
   });
   const unsubscribeFromNetwork = adapters.network.subscribe((isOnline) => {
     useConnectionStore.setState({ isOnline });
     onlineManager.setOnline(isOnline);
-    if (isOnline) socket.reconnectNow();
+    if (isOnline) resumeNetworkTasks();
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') socket.reconnectNow();
+    if (state === 'active') resumeNetworkTasks();
   });
 
   return () => {
+    clearInterval(revocationTimer);
     unsubscribeFromSession();
     unsubscribeFromNetwork();
     appStateSubscription.remove();

@@ -16,7 +16,7 @@ export function getAuthorizationHeaders(): Record<string, string> {
 
 api.interceptors.request.use((config) => {
   config.baseURL = getAdapters().network.apiUrl;
-  config.headers.set(getAuthorizationHeaders());
+  if (!config.headers.has('Authorization')) config.headers.set(getAuthorizationHeaders());
   return config;
 });
 

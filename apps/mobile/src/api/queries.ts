@@ -88,6 +88,12 @@ function findListedBooking(
   return undefined;
 }
 
+/** A status only moves forward, so the copy with the longer history is the newer one. */
+function selectNewerCopy(booking: Schemas['Booking']): Schemas['Booking'] {
+  const listed = findListedBooking(booking.id)?.booking;
+  return listed && listed.statusHistory.length > booking.statusHistory.length ? listed : booking;
+}
+
 /** Starts from the booking's copy in a cached list, so that a row also opens offline. */
 export function useBookingQuery(bookingId: string): UseQueryResult<Schemas['Booking']> {
   return useQuery({
@@ -97,6 +103,8 @@ export function useBookingQuery(bookingId: string): UseQueryResult<Schemas['Book
     staleTime: 0,
     queryKey: queryKeys.booking(bookingId),
     queryFn: () => getJson<Schemas['Booking']>(`/bookings/${bookingId}`),
+    // Inline, so that each render reads the lists again.
+    select: (booking) => selectNewerCopy(booking),
   });
 }
 

@@ -18,6 +18,7 @@ export const queryKeys = {
   bookings: ['bookings'],
   bookingList: (scope: 'current' | 'past'): string[] => ['bookings', 'list', scope],
   jobs: ['bookings', 'jobs'],
+  bookingDetails: ['bookings', 'detail'],
   booking: (bookingId: string): string[] => ['bookings', 'detail', bookingId],
   problemReports: (bookingId: string): string[] => ['bookings', 'problemReports', bookingId],
   tracking: (bookingId: string): string[] => ['tracking', bookingId],
@@ -28,3 +29,10 @@ export const queryKeys = {
   lookup: (path: string, params: unknown): unknown[] => ['lookup', path, params],
   photoUpload: ['photoUpload'],
 } as const;
+
+/** Leaves out the past list, whose refetch costs one request per loaded page. */
+export const OPEN_BOOKING_KEYS = [
+  queryKeys.bookingList('current'),
+  queryKeys.jobs,
+  queryKeys.bookingDetails,
+];

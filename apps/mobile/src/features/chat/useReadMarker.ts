@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { sendJson } from '../../api/client';
-import { queryClient } from '../../api/queryClient';
-import { queryKeys } from '../../api/queryKeys';
+import { invalidateKeys } from '../../api/queryClient';
+import { OPEN_BOOKING_KEYS, queryKeys } from '../../api/queryKeys';
 import { useConnectionStore } from '../../stores/connection';
 import { useUser } from '../../stores/session';
 import { listSyncedMessages, type Thread } from './thread';
@@ -19,8 +19,7 @@ export function useReadMarker(bookingId: string, thread: Thread): void {
     mutationFn: (sequence: number) =>
       sendJson('post', `/bookings/${bookingId}/messages/read`, { sequence }),
     onSuccess: () => {
-      for (const queryKey of [queryKeys.bookings, queryKeys.notifications])
-        void queryClient.invalidateQueries({ queryKey });
+      void invalidateKeys(...OPEN_BOOKING_KEYS, queryKeys.notifications);
     },
   });
 

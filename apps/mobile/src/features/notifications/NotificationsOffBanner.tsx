@@ -2,12 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { getAdapters, type PermissionState } from '../../adapters';
 import { Banner } from '../../ui';
-import { requestAlertPermission } from './alertDelivery';
-
-async function readPermission(shouldAsk: boolean): Promise<PermissionState> {
-  const permission = await getAdapters().notifications.getPermission();
-  return shouldAsk && permission === 'undetermined' ? requestAlertPermission() : permission;
-}
+import { requestAlertPermission, requestAlertPermissionOnce } from './alertDelivery';
 
 interface NotificationsOffBannerProps {
   /** Says what the user misses. */
@@ -24,10 +19,13 @@ export function NotificationsOffBanner({
   const [permission, setPermission] = useState<PermissionState>();
 
   useEffect(() => {
-    void readPermission(asksOnMount).then(setPermission);
+    const { notifications } = getAdapters();
+    void (asksOnMount ? requestAlertPermissionOnce() : notifications.getPermission()).then(
+      setPermission,
+    );
     const subscription = AppState.addEventListener(
       'change',
-      () => void readPermission(false).then(setPermission),
+      () => void notifications.getPermission().then(setPermission),
     );
     return () => subscription.remove();
   }, [asksOnMount]);

@@ -39,6 +39,12 @@ export async function requestAlertPermission(): Promise<PermissionState> {
   return permission;
 }
 
+/** Shows the system's prompt only if the user has never answered it. */
+export async function requestAlertPermissionOnce(): Promise<PermissionState> {
+  const permission = await getAdapters().notifications.getPermission();
+  return permission === 'undetermined' ? requestAlertPermission() : permission;
+}
+
 async function isAlertEnabled(type: Schemas['NotificationType']): Promise<boolean> {
   const { setting } = getTypeInfo(type);
   if (!setting) return true;

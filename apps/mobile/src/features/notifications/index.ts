@@ -1,2 +1,3 @@
+export { requestAlertPermissionOnce } from './alertDelivery';
 export * from './NotificationBell';
 export * from './NotificationsOffBanner';

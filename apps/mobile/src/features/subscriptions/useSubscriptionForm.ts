@@ -8,6 +8,7 @@ import type { Schemas } from '../../api/types';
 import { getNow } from '../../lib/dates';
 import { showToast, useFormSubmission, type FormSubmission } from '../../ui';
 import { getScheduleError } from '../booking/schedule';
+import { requestAlertPermissionOnce } from '../notifications';
 import { getFirstPickupTime } from './schedule';
 import { refetchSubscriptions } from './subscriptionRequests';
 
@@ -67,6 +68,8 @@ export function useSubscriptionForm(
     },
     onSuccess: () => {
       showToast(subscription ? 'Subscription saved' : 'Subscription started');
+      // A subscriber may never open Tracking, which asks every other customer.
+      void requestAlertPermissionOnce();
       onSaved();
     },
   });

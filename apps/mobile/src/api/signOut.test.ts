@@ -1,0 +1,43 @@
+import { buildUser } from '../../test/builders';
+import { buildError, fakeApi } from '../../test/fakeApi';
+import { getAdapters } from '../adapters';
+import { startSession, useSessionStore } from '../stores/session';
+import { sendPendingRevocations, signOut } from './signOut';
+
+const readStoredTokens = () => getAdapters().secureStore.getItem('pendingRevocations');
+
+describe('after a sign-out without a connection', () => {
+  beforeEach(async () => {
+    await startSession({ token: 'first-token', user: buildUser() });
+    fakeApi.onPost('/auth/sign-out').networkError();
+    await signOut();
+    fakeApi.resetHistory();
+  });
+
+  test('keeps the token while the server is unreachable', async () => {
+    await sendPendingRevocations();
+    expect(await readStoredTokens()).toBe('["first-token"]');
+  });
+
+  test('revokes the stored token once, and not the next user’s', async () => {
+    await startSession({ token: 'second-token', user: buildUser({ id: 'customer-2' }) });
+    fakeApi.onPost('/auth/sign-out').reply(204);
+    await sendPendingRevocations();
+    await sendPendingRevocations();
+    const actualHeaders = fakeApi.history.post.map((request) => request.headers?.Authorization);
+    expect(actualHeaders).toEqual(['Bearer first-token']);
+  });
+
+  test('removes a token that has expired', async () => {
+    fakeApi.onPost('/auth/sign-out').reply(401, buildError('unauthenticated'));
+    await sendPendingRevocations();
+    expect(await readStoredTokens()).toBeNull();
+  });
+
+  test('keeps the next user signed in when the stored token has expired', async () => {
+    await startSession({ token: 'second-token', user: buildUser({ id: 'customer-2' }) });
+    fakeApi.onPost('/auth/sign-out').reply(401, buildError('unauthenticated'));
+    await sendPendingRevocations();
+    expect(useSessionStore.getState().token).toBe('second-token');
+  });
+});
