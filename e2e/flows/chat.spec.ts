@@ -1,15 +1,9 @@
 import { expectText, takeHousePhoto } from '../support/account';
 import { arrangeBooking, openTracking } from '../support/bookings';
-import {
-  doubleTextSize,
-  getComposer,
-  getThread,
-  insertMessages,
-  openChat,
-  typeAndSend,
-} from '../support/chat';
+import { getComposer, getThread, insertMessages, openChat, typeAndSend } from '../support/chat';
 import { DRIVER_PHONE, pressButton } from '../support/driver';
 import { expect, test as base } from '../support/fixtures';
+import { doubleTextSize } from '../support/textSize';
 import type { Page } from '@playwright/test';
 
 const test = base.extend<{ chat: { customerPage: Page; driverPage: Page } }>({

@@ -103,7 +103,7 @@ test('a declined offer goes to the next driver', async ({ server, openApp }) => 
 
   await pressButton(page, 'Decline');
 
-  await expectText(page, 'Waiting for requests');
+  await expectText(page, 'Waiting for offers');
   expect((await customer.getBooking(booking.id)).driverId).toBe(nextDriver.id);
 });
 

@@ -74,7 +74,7 @@ test('a booking that was never opened shows its detail offline', async ({ server
   await openPastBooking(page);
 
   await expect(page.getByText('Blue gate, opposite the pharmacy')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Go online to book again' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Reconnect to book again' })).toBeDisabled();
 });
 
 test('scenario 15: the next user of a phone sees none of the previous user’s data offline', async ({

@@ -22,7 +22,7 @@ test('before the first job', async ({ server, openApp }) => {
   await page.getByRole('switch', { name: 'Online' }).click();
   await captureScreen(page, 'driver-home-location-explanation');
   await pressButton(page, 'Continue');
-  await expectText(page, 'Waiting for requests');
+  await expectText(page, 'Waiting for offers');
   await captureScreen(page, 'driver-home-empty');
 
   await page.getByRole('tab', { name: 'Earnings' }).click();
@@ -76,7 +76,7 @@ test('a job from offer to completion', async ({ server, openApp }) => {
   await insertMessages(server, debrisJob.id, [[customer, 'The gate is open']]);
   await customer.createBooking(driver, { placeId: place.id });
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
-  await expectText(page, 'New request');
+  await expectText(page, 'New offer');
   await captureScreen(page, 'driver-home-offer');
 
   await openJob(page);

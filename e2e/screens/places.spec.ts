@@ -39,7 +39,7 @@ test('Saved places', async ({ server, openApp }) => {
   await captureScreen(page, 'places-form-invalid');
   await getButton(page, 'Back').click();
   await page.context().setOffline(true);
-  await expectText(page, 'Go online');
+  await expectText(page, 'You need a connection');
   await captureScreen(page, 'places-list-offline');
 });
 

@@ -68,7 +68,7 @@ test('Notification settings', async ({ server, openApp }) => {
   await page.getByRole('switch', { name: 'Payments' }).click();
   await captureScreen(page, 'profile-notifications-denied');
   await page.context().setOffline(true);
-  await expectText(page, 'Go online');
+  await expectText(page, 'You need a connection');
   await captureScreen(page, 'profile-notifications-offline');
 });
 

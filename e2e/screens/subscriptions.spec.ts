@@ -60,6 +60,6 @@ test('a booked pickup and a pause for a short balance', async ({ server, openApp
   await page.getByText('Pays for each pickup').scrollIntoViewIfNeeded();
   await captureScreen(page, 'subscriptions-list-paused');
   await page.context().setOffline(true);
-  await expectText(page, 'Go online');
+  await expectText(page, 'You need a connection');
   await captureScreen(page, 'subscriptions-list-offline');
 });

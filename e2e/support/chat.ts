@@ -42,17 +42,3 @@ export async function insertMessages(
       [randomUUID(), bookingId, index + 1, sender.id, text, server.getTime()],
     );
 }
-
-/** Doubles the text that is on screen, as the phone's largest text setting does. */
-export function doubleTextSize(page: Page) {
-  return page.evaluate(() => {
-    for (const element of document.querySelectorAll<HTMLElement>(
-      '[dir=auto]:not([aria-hidden]), textarea',
-    )) {
-      if (element.closest('[aria-hidden=true]')) continue;
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.style.fontSize = `${parseFloat(fontSize) * 2}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * 2}px`;
-    }
-  });
-}

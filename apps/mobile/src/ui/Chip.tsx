@@ -10,9 +10,16 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon?: IconName;
   /** When set, the chip is one choice of a group; otherwise it is a button. */
   selected?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Chip({ label, icon, selected, ...props }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  icon,
+  selected,
+  maxFontSizeMultiplier = 2,
+  ...props
+}: ChipProps): ReactElement {
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
@@ -22,7 +29,11 @@ export function Chip({ label, icon, selected, ...props }: ChipProps): ReactEleme
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={colors.accentText} />}
-        <Text variant="captionStrong" color={selected ? 'accentText' : 'text'}>
+        <Text
+          variant="captionStrong"
+          color={selected ? 'accentText' : 'text'}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {label}
         </Text>
       </View>

@@ -60,7 +60,11 @@ export function OptionCard({
             {subtitle}
           </Text>
         ) : null}
-        {detail ? <Text variant="bodyStrong">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+            {detail}
+          </Text>
+        ) : null}
       </Column>
     </Card>
   );

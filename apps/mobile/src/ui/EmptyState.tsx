@@ -42,7 +42,7 @@ export function EmptyState({
         {title}
       </Text>
       {message ? (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.message}>
           {message}
         </Text>
       ) : null}
@@ -71,6 +71,16 @@ export function ErrorState({
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, padding: spacing.lg },
-  graphic: { width: 180, height: 180, alignItems: 'center', justifyContent: 'center' },
+  // The glow's faint edge overlaps its neighbours, which keeps the action on a 640 dp screen.
+  graphic: {
+    width: 180,
+    height: 180,
+    marginTop: -spacing.xxl,
+    marginBottom: -spacing.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  message: { maxWidth: 272 },
   action: { marginTop: spacing.md, minWidth: 200 },
 });

@@ -20,13 +20,14 @@ export function IconButton({
   style,
   ...props
 }: IconButtonProps): ReactElement {
+  const appearance = props.disabled && variant === 'accent' ? 'card' : variant;
   return (
     <Touchable
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
-      style={[styles.base, styles[variant], props.disabled && styles.disabled, style]}
+      style={[styles.base, styles[appearance], props.disabled && styles.disabled, style]}
       {...props}
     >
-      <Icon name={icon} size={22} color={variant === 'accent' ? colors.onAccent : colors.text} />
+      <Icon name={icon} size={22} color={appearance === 'accent' ? colors.onAccent : colors.text} />
       <View style={styles.badge}>
         <CountBadge count={unreadCount} />
       </View>

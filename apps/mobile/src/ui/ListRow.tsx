@@ -82,14 +82,12 @@ interface DetailRowProps {
   valueColor?: ColorName;
 }
 
-/** One line of a breakdown or a summary. */
+/** One line of a breakdown or a summary. A value that does not fit moves under its label. */
 export function DetailRow({ label, value, valueColor }: DetailRowProps): ReactElement {
   return (
-    <Row accessible justify="space-between" align="flex-start">
-      <Text color="textSecondary" style={styles.detailLabel}>
-        {label}
-      </Text>
-      <Text variant="bodyStrong" color={valueColor} align="right">
+    <Row accessible wrap gap="none" align="flex-start" style={styles.detail}>
+      <Text color="textSecondary">{label}</Text>
+      <Text variant="bodyStrong" color={valueColor} align="right" style={styles.detailValue}>
         {value}
       </Text>
     </Row>
@@ -105,5 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   group: { paddingVertical: 2, gap: 0 },
-  detailLabel: { flexShrink: 0, maxWidth: '60%' },
+  detail: { columnGap: spacing.md },
+  detailValue: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatDateTime } from '../lib/dates';
+import { formatDay, formatTime } from '../lib/dates';
 import { useIsOnline } from '../stores/connection';
 import { Badge } from './Badge';
 import { Banner } from './Banner';
@@ -19,7 +19,10 @@ export function useLastUpdatedLabel(query: {
   error: unknown;
 }): string | undefined {
   const isStale = !useIsOnline() || Boolean(query.error);
-  return isStale && query.dataUpdatedAt > 0
-    ? `Last updated: ${formatDateTime(query.dataUpdatedAt)}`
-    : undefined;
+  if (!isStale || query.dataUpdatedAt === 0) return undefined;
+  // The day and the time together do not fit beside the Offline badge.
+  const day = formatDay(query.dataUpdatedAt);
+  return day === 'Today'
+    ? `Last updated ${formatTime(query.dataUpdatedAt)}`
+    : `Last updated: ${day}`;
 }

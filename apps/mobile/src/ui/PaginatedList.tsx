@@ -60,6 +60,7 @@ export function PaginatedList<Item extends { id: string | number }>({
       onEndReachedThreshold={0.5}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
+        flexGrow: items.length === 0 ? 1 : 0,
         paddingHorizontal: spacing.lg,
         paddingTop: spacing.sm,
         paddingBottom: bottom + spacing.sm,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../theme';
@@ -14,6 +14,9 @@ interface PanelProps {
 export function Panel({ children, footer, style }: PanelProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { scrollProps, contentRef, setFocusedField } = useFieldReveal();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + 1;
   return (
     <View style={[styles.panel, { paddingBottom: bottom + spacing.sm }, style]}>
       <ScrollView
@@ -21,12 +24,22 @@ export function Panel({ children, footer, style }: PanelProps): ReactElement {
         alwaysBounceVertical={false}
         style={styles.scroll}
         {...scrollProps}
+        onLayout={(event) => {
+          scrollProps.onLayout?.(event);
+          setViewportHeight(event.nativeEvent.layout.height);
+        }}
       >
-        <View ref={contentRef} style={styles.content}>
+        <View
+          ref={contentRef}
+          onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+          style={styles.content}
+        >
           <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
         </View>
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, isOverflowing && styles.footerDivider]}>{footer}</View>
+      ) : null}
     </View>
   );
 }
@@ -40,14 +53,22 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     borderWidth: 1,
     borderBottomWidth: 0,
-    borderColor: colors.cardBorder,
+    borderColor: colors.track,
   },
   scroll: { flexGrow: 0 },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: 20,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  footerDivider: { borderTopColor: colors.divider },
 });

@@ -8,6 +8,15 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+// Large type grows less, so that an amount or a long word still fits a 360 dp line.
+const MAX_FONT_SCALES: Partial<Record<keyof typeof textStyles, number>> = {
+  display: 1.3,
+  figure: 1.3,
+  title: 1.5,
+  header: 1.7,
+  button: 1.7,
+};
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -17,7 +26,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, styles.text, style]}
       {...props}
     />

@@ -16,9 +16,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       </View>
       <Column gap="xl" style={[styles.panel, { paddingBottom: bottom + spacing.lg }]}>
         <Column>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="display">
             {'Rubbish gone,\nloads '}
-            <Text variant="display" color="accentText" maxFontSizeMultiplier={1.4}>
+            <Text variant="display" color="accentText">
               delivered
             </Text>
           </Text>

@@ -9,7 +9,7 @@ export function BookAgainButton({ booking }: { booking: Schemas['Booking'] }): R
   return (
     <Button
       icon="refresh"
-      label={isOnline ? 'Book again' : 'Go online to book again'}
+      label={isOnline ? 'Book again' : 'Reconnect to book again'}
       disabled={!isOnline}
       onPress={() => bookAgain(booking)}
     />

@@ -51,6 +51,7 @@ export function DriverSelectScreen({ navigation }: ScreenProps<'DriverSelect'>):
     <EmptyState
       vehicle={getVehicleKind(plan)}
       title="No drivers available now, try scheduling later."
+      message="Pick a time to see every driver who works in your area."
       action={{ label: 'Schedule for later', onPress: openSchedule }}
     />
   );
@@ -66,7 +67,7 @@ export function DriverSelectScreen({ navigation }: ScreenProps<'DriverSelect'>):
       }
       onRefresh={driversQuery.refetch}
       footer={
-        selectedDriver && (
+        selectedDriver ? (
           <>
             <OfflineBanner message="You need a connection to book. Your details are kept." />
             <Button
@@ -78,6 +79,16 @@ export function DriverSelectScreen({ navigation }: ScreenProps<'DriverSelect'>):
               }}
             />
           </>
+        ) : (
+          driversQuery.isSuccess && (
+            <Button
+              variant="outline"
+              label="Check again"
+              loading={driversQuery.isFetching}
+              disabled={!isOnline}
+              onPress={() => driversQuery.refetch()}
+            />
+          )
         )
       }
     >

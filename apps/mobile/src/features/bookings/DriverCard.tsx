@@ -11,7 +11,7 @@ export function DriverCard({ driver }: { driver: Schemas['BookingDriver'] }): Re
       <Row>
         <Avatar name={driver.name} />
         <Column fill gap="none">
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.6}>
             {driver.name}
           </Text>
           <DriverRating driver={driver} />
@@ -19,12 +19,12 @@ export function DriverCard({ driver }: { driver: Schemas['BookingDriver'] }): Re
         <Column gap="xs" align="flex-end" style={styles.vehicle}>
           {driver.numberPlate ? (
             <View style={styles.numberPlate}>
-              <Text variant="captionStrong" color="onAccent">
+              <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.2}>
                 {driver.numberPlate}
               </Text>
             </View>
           ) : null}
-          <Text variant="caption" color="textSecondary" align="right">
+          <Text variant="caption" color="textSecondary" align="right" maxFontSizeMultiplier={1.2}>
             {driver.vehicle}
           </Text>
         </Column>

@@ -9,7 +9,13 @@ import { getRemainingRoute } from './remainingRoute';
 import { isEnded } from './status';
 import { useTrackingQuery, useTrackingUpdates } from './trackingQuery';
 
-function buildPins({ service, location, dropLat, dropLng }: Schemas['Booking']): MapMarker[] {
+function buildPins({
+  service,
+  status,
+  location,
+  dropLat,
+  dropLng,
+}: Schemas['Booking']): MapMarker[] {
   const locationPin: MapMarker = {
     id: 'location',
     label: location.addressText,
@@ -25,7 +31,8 @@ function buildPins({ service, location, dropLat, dropLng }: Schemas['Booking']):
     anchor: 'bottom',
     view: <MapPin icon="flag" color={colors.success} />,
   };
-  return [locationPin, dropPin];
+  // With the load on board, the camera fits the way ahead and would cut the pickup pin in half.
+  return status === 'in_progress' ? [dropPin] : [locationPin, dropPin];
 }
 
 interface LiveRouteMapProps {

@@ -77,9 +77,7 @@ function WeekEarnings({ earnings }: { earnings: Schemas['Earnings'] }): ReactEle
             <SectionLabel>This week</SectionLabel>
             <Badge label={formatJobCount(week.jobCount)} tone="accent" />
           </Row>
-          <Text variant="figure" maxFontSizeMultiplier={1.3}>
-            {formatAmount(week.totalGhs)}
-          </Text>
+          <Text variant="figure">{formatAmount(week.totalGhs)}</Text>
         </Column>
         <WeekChart days={days} selectedDate={selectedDay.date} onSelect={setSelectedDate} />
         <Row wrap justify="space-between" gap="xs">

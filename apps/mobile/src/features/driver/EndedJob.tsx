@@ -32,7 +32,7 @@ export function EndedJob({ job }: { job: Schemas['Booking'] }): ReactElement {
           <Vehicle kind={getVehicleKind(job)} width={120} />
           <StatusBadge status={job.status} />
           {job.status === 'completed' && (
-            <Text variant="figure" color="accentText" maxFontSizeMultiplier={1.3}>
+            <Text variant="figure" color="accentText">
               {formatAmount(job.totalGhs)}
             </Text>
           )}

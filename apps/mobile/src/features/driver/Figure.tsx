@@ -13,7 +13,7 @@ export function Figure({ label, value, isPrimary }: FigureProps): ReactElement {
       <Text variant="label" color="textSecondary" style={{ textTransform: 'uppercase' }}>
         {label}
       </Text>
-      <Text variant="title" color={isPrimary ? 'accentText' : 'text'} maxFontSizeMultiplier={1.5}>
+      <Text variant="title" color={isPrimary ? 'accentText' : 'text'}>
         {value}
       </Text>
     </Column>

@@ -14,9 +14,9 @@ export function JobFacts({ job }: { job: Schemas['Booking'] }): ReactElement {
     ...listDetailFields(job),
     ...omitEmptyFields({
       [job.scheduledFor ? 'Scheduled' : 'Booked']: formatDateTime(getBookingTime(job)),
-      [dropAddressText ? 'From' : 'Address']: location.addressText,
-      To: dropAddressText,
-      Trip: tripDistanceMeters === undefined ? undefined : formatDistance(tripDistanceMeters),
+      [dropAddressText ? 'Pickup' : 'Address']: location.addressText,
+      'Drop point': dropAddressText,
+      Distance: tripDistanceMeters === undefined ? undefined : formatDistance(tripDistanceMeters),
       Total: formatAmount(job.totalGhs),
       'Your reason': job.endNote,
       Rating: job.review && `${job.review.stars} of 5`,

@@ -14,7 +14,7 @@ import { OfferSummary } from './OfferSummary';
 type Booking = Schemas['Booking'];
 
 function OfferCard({ offer, onOpen }: { offer: Booking; onOpen: () => void }): ReactElement {
-  useAnnouncement(`New request: ${describeBooking(offer)}`);
+  useAnnouncement(`New offer: ${describeBooking(offer)}`);
   return (
     <Card selected>
       <OfferCountdown offer={offer} />
@@ -45,7 +45,7 @@ export function JobList({ jobs, driver }: JobListProps): ReactElement {
     return (
       <EmptyState
         vehicle={driver.services[0] ?? 'rubbish'}
-        title={driver.online ? 'Waiting for requests' : 'No jobs right now'}
+        title={driver.online ? 'Waiting for offers' : 'No jobs right now'}
         message={
           driver.online
             ? 'We’ll alert you when someone books.'

@@ -17,7 +17,7 @@ export function OfferCountdown({ offer }: { offer: Schemas['Booking'] }): ReactE
   const isDistant = remainingMs > MAX_COUNTDOWN_MS;
   return (
     <Row wrap justify="space-between" gap="sm">
-      <Badge label={offer.scheduledFor ? 'Scheduled request' : 'New request'} tone="accent" />
+      <Badge label={offer.scheduledFor ? 'Scheduled offer' : 'New offer'} tone="accent" />
       <Row role="timer" gap="xs">
         <Icon name="time-outline" size={17} color={colors.warning} />
         <Text

@@ -61,7 +61,8 @@ export function OpenJob({ job }: { job: Schemas['Booking'] }): ReactElement {
       <UnsentChangesBanner bookingId={job.id} />
       {refusal?.bookingId === job.id && <Banner tone="error" message={refusal.message} />}
       {isLive(job.status) && <LocationBanner hasLiveJob />}
-      {!nextStage && <OfferSummary offer={job} />}
+      {/* JobAddress gives the distance by road, which the straight-line distance would contradict. */}
+      {!nextStage && <OfferSummary offer={{ ...job, driverDistanceMeters: undefined }} />}
       <JobAddress job={job} />
       {(nextStage || job.unreadMessageCount > 0) && <CustomerCard job={job} />}
       <JobDetailsRow job={job} />

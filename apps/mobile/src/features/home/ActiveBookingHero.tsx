@@ -29,7 +29,7 @@ export function ActiveBookingHero({ booking }: { booking: Schemas['Booking'] }):
       <Row gap="sm">
         <Column fill gap="xs" align="flex-start">
           <SectionLabel>{title}</SectionLabel>
-          <Text variant="title" color="accentText" maxFontSizeMultiplier={1.4}>
+          <Text variant="title" color="accentText">
             {headline}
           </Text>
           <Text variant="caption" color="textSecondary">

@@ -24,9 +24,7 @@ function InvitationHero(): ReactElement {
     <HeroCard disabled={!useIsOnline()} onPress={() => startBooking('rubbish')}>
       <Row gap="sm">
         <Column fill gap="xs">
-          <Text variant="title" maxFontSizeMultiplier={1.4}>
-            Bins full?
-          </Text>
+          <Text variant="title">Bins full?</Text>
           <Text variant="caption" color="textSecondary">
             A verified driver collects from your gate.
           </Text>

@@ -23,6 +23,7 @@ function WalletChip(): ReactElement {
   return (
     <Chip
       icon="wallet"
+      maxFontSizeMultiplier={1.1}
       label={balance ?? 'Wallet'}
       aria-label={balance && `Wallet balance ${balance}`}
       onPress={() => openTab('Wallet')}

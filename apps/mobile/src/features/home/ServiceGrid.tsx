@@ -34,7 +34,9 @@ export function ServiceGrid(): ReactElement {
           <View style={styles.vehicle}>
             <Vehicle kind={service} width={94} />
           </View>
-          <Text variant="cardTitle">{serviceLabels[service].name}</Text>
+          <Text variant="cardTitle" maxFontSizeMultiplier={1.7}>
+            {serviceLabels[service].name}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {getTagline(service, rules)}
           </Text>

@@ -42,7 +42,7 @@ export function SubscriptionShortcut(): ReactElement | null {
           icon="repeat"
           iconColor={colors.success}
           title="Set up a regular pickup"
-          subtitle="Weekly or every two weeks"
+          subtitle="Every week or every 2 weeks"
           onPress={() => navigation.navigate('SubscriptionForm')}
         />
       )}

@@ -60,7 +60,7 @@ export function ReportProblemScreen({
       }
       footer={
         <>
-          <OfflineBanner message="You’re offline. Go online to send your report." />
+          <OfflineBanner message="You need a connection to send your report." />
           <ErrorBanner error={submission.error} />
           <FieldError message={form.formState.errors.reason?.message} />
           <Button

@@ -18,7 +18,7 @@ export function DeleteAccountScreen(): ReactElement {
       footer={
         canDelete && (
           <>
-            <OfflineBanner message="Go online to delete your account." />
+            <OfflineBanner message="You need a connection to delete your account." />
             <Button
               label="Delete my account"
               variant="destructive"

@@ -31,7 +31,7 @@ const CHAT = {
 
 const CATEGORIES: Record<Schemas['Role'], Category[]> = {
   customer: [
-    { ...BOOKINGS, title: 'Booking updates', subtitle: 'Driver assigned, nearby and arrived' },
+    { ...BOOKINGS, title: 'Booking updates', subtitle: 'Your driver’s progress' },
     { ...CHAT, subtitle: 'When your driver writes' },
     {
       name: 'paymentUpdates',
@@ -43,13 +43,13 @@ const CATEGORIES: Record<Schemas['Role'], Category[]> = {
     {
       name: 'subscriptionUpdates',
       title: 'Subscriptions',
-      subtitle: 'Booked pickups and low balance',
+      subtitle: 'Pickups and low balance',
       icon: 'repeat',
       iconColor: colors.success,
     },
   ],
   driver: [
-    { ...BOOKINGS, title: 'Job updates', subtitle: 'New requests always alert you' },
+    { ...BOOKINGS, title: 'Job updates', subtitle: 'New offers always alert you' },
     { ...CHAT, subtitle: 'When a customer writes' },
   ],
 };
@@ -66,7 +66,7 @@ export function NotificationSettingsScreen(): ReactElement {
         message="Anything you switch off still appears under Notifications."
       />
       <NotificationsOffBanner message="Notifications are off on this phone, so no alert reaches you." />
-      <OfflineBanner message="Go online to change these settings." />
+      <OfflineBanner message="You need a connection to change these settings." />
       <ErrorBanner error={saveError} />
       <QueryState query={{ ...query, data: pendingSettings ?? query.data }}>
         {(settings) => (

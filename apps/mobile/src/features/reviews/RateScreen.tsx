@@ -49,7 +49,7 @@ function ReviewForm({ booking }: { booking: Schemas['Booking'] }): ReactElement 
       header={<Header navigationButton="close" />}
       footer={
         <>
-          <OfflineBanner message="You’re offline. Go online to send your rating." />
+          <OfflineBanner message="You need a connection to send your rating." />
           <ErrorBanner error={submission.error} />
           <Button
             label={review ? 'Update rating' : 'Submit rating'}

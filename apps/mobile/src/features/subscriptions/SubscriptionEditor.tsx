@@ -71,7 +71,7 @@ export function SubscriptionEditor({
               {summary}
             </Text>
           )}
-          <OfflineBanner message="Go online to save this subscription." />
+          <OfflineBanner message="You need a connection to save this subscription." />
           <SubmitButton
             label={subscription ? 'Save changes' : 'Start subscription'}
             submission={form.submission}

@@ -36,7 +36,7 @@ export function SubscriptionsScreen(): ReactElement {
       footer={
         query.data && (
           <>
-            <OfflineBanner message="Go online to change your subscriptions." />
+            <OfflineBanner message="You need a connection to change your subscriptions." />
             <Button
               label="New subscription"
               icon="add"
@@ -54,7 +54,7 @@ export function SubscriptionsScreen(): ReactElement {
           <EmptyState
             vehicle="rubbish"
             title="Never miss bin day"
-            message="Pick a day and we’ll collect your rubbish every week or fortnight. Skip or stop any time."
+            message="Pick a day and we’ll come every week or every 2 weeks. Skip or stop any time."
           />
         }
       >

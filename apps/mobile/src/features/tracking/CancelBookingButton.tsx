@@ -30,7 +30,7 @@ export function CancelBookingButton({ booking }: { booking: Schemas['Booking'] }
       {isCancellable(booking.status) && (
         <Button
           variant="destructiveLink"
-          label={isOnline ? 'Cancel booking' : 'Go online to cancel'}
+          label={isOnline ? 'Cancel booking' : 'Reconnect to cancel'}
           disabled={!isOnline}
           onPress={() => {
             cancellation.reset();

@@ -34,7 +34,6 @@ export function ProgressHeadline({ booking }: { booking: Schemas['Booking'] }): 
           <Text
             role="heading"
             variant={hasDistance ? 'figure' : 'title'}
-            maxFontSizeMultiplier={1.4}
             style={{ color: toneColors[isEnded(status) ? statusTones[status] : 'accent'] }}
           >
             {headline}

@@ -1,16 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { formatTime } from '../../lib/dates';
 import { formatAmount, formatSignedAmount } from '../../lib/money';
-import { colors } from '../../theme';
-import { Column, ListGroup, ListRow, Text, type ListRowProps } from '../../ui';
+import { colors, spacing } from '../../theme';
+import { Card, Column, IconTile, Row, Text, type IconName } from '../../ui';
 import { describePaymentMethod } from '../payments/paymentLabels';
 import { serviceLabels } from '../services';
 
 type Transaction = Schemas['WalletTransaction'];
 
-function describeTransaction(transaction: Transaction): ListRowProps {
+interface TransactionDescription {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  iconColor: string;
+}
+
+function describeTransaction(transaction: Transaction): TransactionDescription {
   const { type, service, subscriptionId } = transaction;
   const time = formatTime(transaction.createdAt).replace(' ', '\u00A0');
   const source = service ? serviceLabels[service].name : describePaymentMethod(transaction);
@@ -28,35 +36,39 @@ function describeTransaction(transaction: Transaction): ListRowProps {
 export function TransactionRow({ transaction }: { transaction: Transaction }): ReactElement {
   const navigation = useNavigation();
   const { type, bookingId, paymentId, amountGhs, balanceAfter } = transaction;
+  const { title, subtitle, icon, iconColor } = describeTransaction(transaction);
+  const openDetail = (): void =>
+    bookingId
+      ? navigation.navigate('BookingDetail', { bookingId })
+      : navigation.navigate('PaymentDetail', { paymentId });
+  // Each line wraps, so with large text an amount moves under its title.
   return (
-    <ListGroup>
-      <ListRow
-        {...describeTransaction(transaction)}
-        onPress={() =>
-          bookingId
-            ? navigation.navigate('BookingDetail', { bookingId })
-            : navigation.navigate('PaymentDetail', { paymentId })
-        }
-        trailing={
-          <Column gap="none" align="flex-end">
-            <Text
-              variant="bodyStrong"
-              color={type === 'charge' ? 'text' : 'success'}
-              maxFontSizeMultiplier={1.3}
-            >
+    <Card onPress={openDetail}>
+      <Row>
+        <IconTile name={icon} color={iconColor} />
+        <Column fill gap="none">
+          <Row wrap gap="none" justify="space-between" style={styles.line}>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="bodyStrong" color={type === 'charge' ? 'text' : 'success'}>
               {formatSignedAmount(amountGhs)}
+            </Text>
+          </Row>
+          <Row wrap gap="none" justify="space-between" style={styles.line}>
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
             </Text>
             <Text
               variant="caption"
               color="textSecondary"
-              maxFontSizeMultiplier={1.3}
               aria-label={`Balance after: ${formatAmount(balanceAfter)}`}
             >
               {formatAmount(balanceAfter)}
             </Text>
-          </Column>
-        }
-      />
-    </ListGroup>
+          </Row>
+        </Column>
+      </Row>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ line: { columnGap: spacing.sm } });

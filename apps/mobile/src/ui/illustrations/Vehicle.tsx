@@ -50,15 +50,15 @@ export function VehicleTile({ kind }: { kind: VehicleKind }): ReactElement {
   return (
     <View
       style={{
-        width: 64,
-        height: 56,
+        width: 52,
+        height: 52,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radii.control,
         backgroundColor: getTintFill(vehicleTints[kind]),
       }}
     >
-      <Vehicle kind={kind} width={54} />
+      <Vehicle kind={kind} width={46} />
     </View>
   );
 }

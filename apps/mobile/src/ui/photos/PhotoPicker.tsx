@@ -95,6 +95,7 @@ export function PhotoPicker({ onPick, children, hideSources }: PhotoPickerProps)
 
 const styles = StyleSheet.create({
   tile: {
+    flexGrow: 1,
     minWidth: PHOTO_TILE_SIZE,
     minHeight: PHOTO_TILE_SIZE,
     padding: spacing.sm,
