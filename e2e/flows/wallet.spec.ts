@@ -57,7 +57,7 @@ test('a quick top-up appears in the list, and its row opens the payment', async 
   await getButton(page, 'Top up GH₵50.00').click();
   await getButton(page, 'Done').click();
 
-  await page.getByRole('button', { name: /^Top-up MTN MoMo.*\+GH₵50\.00/ }).click();
+  await page.getByRole('button', { name: /^Top-up \+GH₵50\.00 MTN MoMo/ }).click();
 
   await expectText(page, 'Wallet top-up');
 });
