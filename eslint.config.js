@@ -1,5 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 
 const SOURCE = './apps/mobile/src';
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/mobile/test/**', 'e2e/**'];
@@ -12,6 +14,15 @@ const LAYERS = [
   ['ui'],
   ['features'],
   ['navigation'],
+];
+
+// A feature imports only from earlier rows, which rules out a cycle between features.
+const FEATURE_LAYERS = [
+  ['cards', 'help', 'notifications', 'places', 'services'],
+  ['auth', 'bookings', 'payments', 'problemreports'],
+  ['booking', 'chat', 'driver', 'reviews', 'wallet'],
+  ['bookingdetail', 'profile', 'subscriptions', 'tracking'],
+  ['home'],
 ];
 
 const DEVICE_MODULES = [
@@ -40,6 +51,20 @@ const layerZones = LAYERS.flatMap((layer, index) =>
       except: directory === 'navigation' ? ['./routes.ts'] : [],
     })),
 );
+
+// A feature without a row may import no other feature.
+const featureZones = readdirSync(join(__dirname, SOURCE, 'features')).map((feature) => {
+  const layerIndex = Math.max(
+    0,
+    FEATURE_LAYERS.findIndex((layer) => layer.includes(feature)),
+  );
+  return {
+    target: `${SOURCE}/features/${feature}`,
+    from: `${SOURCE}/features`,
+    except: [feature, ...FEATURE_LAYERS.slice(0, layerIndex).flat()],
+    message: 'See FEATURE_LAYERS in eslint.config.js.',
+  };
+});
 
 module.exports = defineConfig([
   globalIgnores([
@@ -79,6 +104,7 @@ module.exports = defineConfig([
           basePath: __dirname,
           zones: [
             ...layerZones,
+            ...featureZones,
             { target: './apps/mobile', from: ['./dev', './e2e', './apps/mobile/test'] },
           ],
         },

@@ -21,8 +21,8 @@ async function expectOneCharge(customer: ApiUser) {
   expect(await customer.getBalance()).toBe('80.00');
 }
 
-/** The server handles each checkout, and its answer never reaches the app. */
-function dropCheckoutAnswers(page: Page, options?: { times: number }) {
+/** The server handles each checkout, and its response never reaches the app. */
+function dropCheckoutResponses(page: Page, options?: { times: number }) {
   return page.route(
     '**/checkouts',
     async (route) => {
@@ -45,11 +45,11 @@ test('scenario 1: three taps on Confirm make one booking and one charge', async 
   await expectOneCharge(customer);
 });
 
-test('scenario 1: a dropped answer is retried with one booking and one charge', async ({
+test('scenario 1: a dropped response is retried with one booking and one charge', async ({
   checkout,
 }) => {
   const { page, customer } = checkout;
-  await dropCheckoutAnswers(page, { times: 1 });
+  await dropCheckoutResponses(page, { times: 1 });
 
   await getConfirmButton(page).click();
 
@@ -57,11 +57,11 @@ test('scenario 1: a dropped answer is retried with one booking and one charge', 
   await expectOneCharge(customer);
 });
 
-test('a checkout that got no answer is finished after a restart, with one charge', async ({
+test('a checkout that got no response is finished after a restart, with one charge', async ({
   checkout,
 }) => {
   const { page, customer } = checkout;
-  await dropCheckoutAnswers(page);
+  await dropCheckoutResponses(page);
   await Promise.all([page.waitForEvent('requestfailed'), getConfirmButton(page).click()]);
 
   await page.reload();
@@ -85,7 +85,7 @@ test('books at 400 kbps and 400 ms through a 30 s outage in checkout, with one c
   await setOffline(false);
   await openCheckout(page);
 
-  // The outage begins after the server has charged the wallet and before its answer arrives.
+  // The outage begins after the server has charged the wallet and before its response arrives.
   let outageStartTime = Infinity;
   await page.route(
     '**/checkouts',

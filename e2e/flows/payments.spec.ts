@@ -1,6 +1,6 @@
 import { expectHeading, expectText, getButton, getField } from '../support/account';
 import {
-  answerCardPage,
+  submitCardPage,
   arrangeCustomer,
   continueToCheckout,
   expectTracking,
@@ -57,7 +57,7 @@ test('an unanswered prompt times out after 5 minutes without a booking', async (
   checkout,
 }) => {
   const { page, customer } = checkout;
-  await payByMobileMoney(page, GATEWAY_NUMBERS.neverAnswers);
+  await payByMobileMoney(page, GATEWAY_NUMBERS.neverResponds);
 
   await server.advanceClock({ minutes: 5, seconds: 1 });
 
@@ -97,7 +97,7 @@ test('the code that the gateway asks for completes the payment', async ({ checko
 
 test('Pay another way stops the prompt and returns to the checkout', async ({ checkout }) => {
   const { page, customer } = checkout;
-  await payByMobileMoney(page, GATEWAY_NUMBERS.neverAnswers);
+  await payByMobileMoney(page, GATEWAY_NUMBERS.neverResponds);
 
   await getButton(page, 'Pay another way').click();
   await getButton(page, 'Stop payment').click();
@@ -110,7 +110,7 @@ test('Pay another way stops the prompt and returns to the checkout', async ({ ch
 
 test('a second checkout is disabled while a payment is pending', async ({ checkout }) => {
   const { page } = checkout;
-  await payByMobileMoney(page, GATEWAY_NUMBERS.neverAnswers);
+  await payByMobileMoney(page, GATEWAY_NUMBERS.neverResponds);
 
   await getButton(page, 'Close').click();
   await openCheckout(page);
@@ -121,7 +121,7 @@ test('a second checkout is disabled while a payment is pending', async ({ checko
 
 test('scenario 20: a killed app reopens on the pending payment', async ({ checkout }) => {
   const { page } = checkout;
-  await payByMobileMoney(page, GATEWAY_NUMBERS.neverAnswers);
+  await payByMobileMoney(page, GATEWAY_NUMBERS.neverResponds);
 
   await page.reload();
 
@@ -148,7 +148,7 @@ test('a new card pays on the card page and is saved', async ({ checkout }) => {
   const { page, customer } = checkout;
   await getRadio(page, 'New card').click();
 
-  await answerCardPage(page, () => getConfirmButton(page).click(), 'Approve');
+  await submitCardPage(page, () => getConfirmButton(page).click(), 'Approve');
 
   await expectTracking(page);
   expect(await customer.sendRequest('GET', '/cards')).toMatchObject({ items: [{ last4: '4242' }] });
@@ -158,7 +158,7 @@ test('a declined card makes no booking', async ({ checkout }) => {
   const { page, customer } = checkout;
   await getRadio(page, 'New card').click();
 
-  await answerCardPage(page, () => getConfirmButton(page).click(), 'Decline');
+  await submitCardPage(page, () => getConfirmButton(page).click(), 'Decline');
 
   await expectHeading(page, 'Payment failed');
   expect(await listCurrentBookings(customer)).toEqual([]);

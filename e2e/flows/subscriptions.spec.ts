@@ -47,7 +47,7 @@ test('a new subscription lists its next dates', async ({ server, openApp }) => {
   ]);
 });
 
-test('retrying after a lost answer creates one subscription', async ({ server, openApp }) => {
+test('retrying after a lost response creates one subscription', async ({ server, openApp }) => {
   const page = await openApp({ user: await server.createCustomer() });
   await openFromDrawer(page, 'Subscriptions');
   await getButton(page, 'New subscription').click();

@@ -41,7 +41,7 @@ test('code and failure', async ({ server, openApp }) => {
   await captureScreen(page, 'payments-progress-failed');
 });
 
-test('no answer, then a card', async ({ server, openApp }) => {
+test('no response, then a card', async ({ server, openApp }) => {
   const page = await openApp({ user: await arrangeCustomer(server) });
   await openCheckout(page);
   await getRadio(page, 'New card').click();

@@ -10,7 +10,7 @@ import { ROOT_DIRECTORY, SERVER_BINARY } from './paths';
 
 export const PASSWORD = 'correct horse';
 /** A Monday at 09:00 in Accra. */
-export const START_TIME = new Date('2027-01-11T09:00:00Z');
+const START_TIME = new Date('2027-01-11T09:00:00Z');
 
 const ALL_SERVICES = ['rubbish', 'supply', 'sewage', 'towing', 'debris', 'cargo'];
 
@@ -66,7 +66,7 @@ export class TestServer {
       body: isForm ? body : JSON.stringify(body),
     });
     const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+    if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
     const isJson = response.headers.get('Content-Type')?.includes('json');
     return (isJson ? JSON.parse(text) : text) as Result;
   }

@@ -4,10 +4,10 @@ import { chooseAddress, expectHeading, getButton, getField } from './account';
 import type { ApiUser } from './ApiUser';
 import type { TestServer } from './TestServer';
 
-/** Numbers whose last digits choose the dev gateway's answer. */
+/** Numbers whose last digits choose the dev gateway's response. */
 export const GATEWAY_NUMBERS = {
   declines: '0240000002',
-  neverAnswers: '0240000003',
+  neverResponds: '0240000003',
   succeedsLate: '0240000004',
   asksForCode: '0240000005',
 };
@@ -95,8 +95,8 @@ export async function payByMobileMoney(page: Page, phone: string) {
   await expectHeading(page, 'Mobile money');
 }
 
-/** Runs `openCardPage` and answers on the dev gateway's page. */
-export async function answerCardPage(
+/** Runs `openCardPage` and submits `decision` on the dev gateway's page. */
+export async function submitCardPage(
   page: Page,
   openCardPage: () => Promise<void>,
   decision: 'Approve' | 'Decline',

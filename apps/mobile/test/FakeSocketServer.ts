@@ -14,8 +14,8 @@ export class FakeSocketServer {
   readonly frames: ClientFrame[] = [];
   protocols: string[] = [];
   connectionCount = 0;
-  /** The ack of a frame, or null to leave it unanswered. */
-  answerFrame: (frame: ClientFrame) => { data?: unknown; error?: unknown } | null = () => ({
+  /** The ack of a frame, or null to send none. */
+  getAck: (frame: ClientFrame) => { data?: unknown; error?: unknown } | null = () => ({
     data: {},
   });
 
@@ -48,7 +48,7 @@ export class FakeSocketServer {
     client.on('message', (text) => {
       const frame: ClientFrame = JSON.parse(String(text));
       this.frames.push(frame);
-      const ack = this.answerFrame(frame);
+      const ack = this.getAck(frame);
       if (ack) client.send(JSON.stringify({ event: 'ack', requestId: frame.requestId, ...ack }));
     });
   }

@@ -1,6 +1,6 @@
 import type { Schemas } from './types';
 
-/** `network` means that no answer arrived, so the request may or may not have taken effect. */
+/** `network` means that no response arrived, so the request may or may not have taken effect. */
 export type ApiErrorCode = Schemas['ErrorCode'] | 'network';
 
 export class ApiError extends Error {

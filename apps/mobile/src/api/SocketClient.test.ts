@@ -39,17 +39,17 @@ test('delivers an event to its subscribers only', () => {
 });
 
 test("resolves a send with its ack's data", async () => {
-  server.answerFrame = () => ({ data: { id: 'message-1' } });
+  server.getAck = () => ({ data: { id: 'message-1' } });
   expect(await sendMessage()).toMatchObject({ value: { id: 'message-1' } });
 });
 
 test("rejects a send with its ack's error", async () => {
-  server.answerFrame = () => ({ error: { code: 'chat_read_only', message: 'closed' } });
+  server.getAck = () => ({ error: { code: 'chat_read_only', message: 'closed' } });
   expect(await sendMessage()).toMatchObject({ reason: { code: 'chat_read_only' } });
 });
 
 test('rejects a send that gets no ack', async () => {
-  server.answerFrame = () => null;
+  server.getAck = () => null;
   expect(await sendMessage()).toMatchObject({ reason: { code: 'network' } });
 });
 
@@ -84,7 +84,7 @@ test('backs off while the server is down', async () => {
 });
 
 test('replaces a connection that stops answering heartbeats', async () => {
-  server.answerFrame = () => null;
+  server.getAck = () => null;
   await advanceTime(HEARTBEAT_INTERVAL_MS + ACK_TIMEOUT_MS + 1000);
   expect(server.connectionCount).toBe(2);
 });

@@ -134,7 +134,7 @@ export class SocketClient {
   }
 
   private receive(frame: Frame): void {
-    // Resetting on open instead would hammer a server that accepts and then closes.
+    // Resetting on open instead would overload a server that accepts and then closes.
     this.failureCount = 0;
     if (frame.event !== 'ack') this.emit(frame.event, frame.data);
     else if (frame.requestId) this.pendingAcks.get(frame.requestId)?.(frame);
@@ -163,7 +163,7 @@ export class SocketClient {
     if (!webSocket) return;
     this.webSocket = undefined;
     webSocket.onmessage = webSocket.onclose = () => undefined;
-    // Android ignores a close during the handshake, and would keep the connection for good.
+    // Android ignores a close during the handshake, and would keep the connection irreversibly.
     webSocket.onopen = () => webSocket.close();
     webSocket.close();
     const error = new ApiError({ code: 'network', message: 'socket closed before the ack' });

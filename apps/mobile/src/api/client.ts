@@ -27,7 +27,7 @@ api.interceptors.response.use(undefined, async (error: unknown) => {
 
   // A proxy's error page has no error body.
   const apiError = new ApiError(response.data?.error ?? { code: 'service_unavailable', message });
-  // A late answer to an earlier session must not end the current one.
+  // A late response to an earlier session must not end the current one.
   const isCurrentSession =
     error.config?.headers?.Authorization === getAuthorizationHeaders().Authorization;
   if (apiError.code === 'unauthenticated' && isCurrentSession) await endSession('expired');

@@ -116,3 +116,8 @@ export function useUnreadNotificationCount(): number {
   });
   return query.data ?? 0;
 }
+
+export const notificationSettingsQueryOptions = queryOptions({
+  queryKey: queryKeys.notificationSettings,
+  queryFn: () => getJson<Schemas['NotificationSettings']>('/me/notification-settings'),
+});

@@ -5,7 +5,7 @@ export interface Coordinates {
   lng: number;
 }
 
-export const ACCRA_CENTER: Coordinates = { lat: 5.56, lng: -0.205 };
+const ACCRA_CENTER: Coordinates = { lat: 5.56, lng: -0.205 };
 
 export function decodePolyline(polyline: string): Coordinates[] {
   return decode(polyline).map(([lat, lng]) => ({ lat, lng }));

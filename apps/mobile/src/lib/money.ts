@@ -26,3 +26,9 @@ export function formatShortAmount(amountGhs: string): string {
 export function formatSignedAmount(amountGhs: string): string {
   return `${parsePesewas(amountGhs) > 0 ? '+' : ''}${formatAmount(amountGhs)}`;
 }
+
+/** The amount that `balanceGhs` lacks for `priceGhs`, or undefined when it is enough. */
+export function getShortfall(priceGhs: string, balanceGhs: string): string | undefined {
+  const pesewas = parsePesewas(priceGhs) - parsePesewas(balanceGhs);
+  return pesewas > 0 ? formatDecimal(pesewas) : undefined;
+}

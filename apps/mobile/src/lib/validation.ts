@@ -7,3 +7,8 @@ export function limitCharacters(maxCount: number): z.core.$ZodCheck<string> {
     `Use at most ${maxCount} characters.`,
   );
 }
+
+/** Accepts a code that is typed or pasted as "123 456" or "123-456". */
+export function removeCodeSeparators(): z.core.$ZodCheck<string> {
+  return z.overwrite<string>((text) => text.replace(/[\s-]/g, ''));
+}

@@ -48,7 +48,7 @@ export async function startSession(
   useSessionStore.setState({ ...session, isNewAccount, endReason: null });
 }
 
-/** Ignores a user other than the signed-in one, such as a late answer after sign-out. */
+/** Ignores a user other than the signed-in one, such as a late response after sign-out. */
 export async function updateSessionUser(user: Schemas['User']): Promise<void> {
   const { token, user: currentUser } = useSessionStore.getState();
   if (user.id !== currentUser?.id) return;

@@ -8,6 +8,7 @@ export * from './Card';
 export * from './Chip';
 export * from './Choice';
 export * from './ConfirmDialog';
+export * from './copyReference';
 export * from './DateTimeField';
 export * from './DiscardGuard';
 export * from './EmptyState';

@@ -13,7 +13,7 @@ export function getApiUrl(): string {
   return `http://${new URL(`http://${metroAddress}`).hostname}:${DEVELOPMENT_API_PORT}`;
 }
 
-/** Online means that the API answers. NetInfo's default would probe a Google address. */
+/** Online means that the API responds. NetInfo's default would probe a Google address. */
 export function createNetworkAdapter(apiUrl: string): NetworkAdapter {
   configure({
     reachabilityUrl: `${apiUrl}/healthz`,

@@ -1,7 +1,8 @@
-// The app's copy of the account rules, which gives an answer without a request.
+// The app's copy of the account rules, which gives a response without a request.
 import * as z from 'zod/mini';
 import { errorMessages } from '../../api/errorMessages';
 import { parsePhoneNumber } from '../../lib/phone';
+import { limitCharacters, removeCodeSeparators } from '../../lib/validation';
 
 const MAX_NAME_LENGTH = 100;
 const MIN_PASSWORD_LENGTH = 8;
@@ -9,11 +10,7 @@ const MAX_PASSWORD_BYTES = 72;
 
 export const nameRule = z
   .string()
-  .check(
-    z.trim(),
-    z.minLength(1, 'Enter your name.'),
-    z.maxLength(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
-  );
+  .check(z.trim(), z.minLength(1, 'Enter your name.'), limitCharacters(MAX_NAME_LENGTH));
 
 export const emailRule = z.pipe(
   z.string().check(z.trim(), z.toLowerCase()),
@@ -38,7 +35,6 @@ export const optionalPhoneRule = z.string().check(
   z.refine((text) => text === '' || parsePhoneNumber(text) !== null, errorMessages.phone_invalid),
 );
 
-export const resetCodeRule = z.string().check(
-  z.overwrite((text) => text.replace(/[\s-]/g, '')),
-  z.regex(/^\d{6}$/, 'Enter the 6 digits from the e-mail.'),
-);
+export const resetCodeRule = z
+  .string()
+  .check(removeCodeSeparators(), z.regex(/^\d{6}$/, 'Enter the 6 digits from the e-mail.'));

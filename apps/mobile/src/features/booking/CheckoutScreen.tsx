@@ -23,7 +23,9 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactEl
   const quote = checkoutQuote.query.data;
   const driversQuery = useDriversQuery(plan);
   // Book again has no chosen driver, and takes the nearest.
-  const driver = driversQuery.data?.find(({ id }) => id === (driverId ?? id));
+  const driver = driverId
+    ? driversQuery.data?.find(({ id }) => id === driverId)
+    : driversQuery.data?.[0];
 
   const priceRequest = buildPriceRequest(plan);
   const order = priceRequest &&

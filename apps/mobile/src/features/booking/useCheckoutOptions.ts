@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWalletQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
-import { formatAmount, formatDecimal, parsePesewas } from '../../lib/money';
+import { formatAmount, getShortfall, parsePesewas } from '../../lib/money';
 import { useIsOnline } from '../../stores/connection';
 import { paymentMethods } from '../payments/paymentLabels';
 import { useGatewayOptions, type PaymentOption } from '../payments/paymentOptions';
@@ -34,10 +34,9 @@ export function useCheckoutOptions(
       return { ...wallet, subtitle: 'We couldn’t load your balance', isDisabled: true, action };
     }
     const balance = formatAmount(walletQuery.data.balanceGhs);
-    const shortfall = parsePesewas(totalGhs) - parsePesewas(walletQuery.data.balanceGhs);
-    if (shortfall <= 0) return { ...wallet, subtitle: `Balance ${balance}`, isDisabled: false };
+    const amountGhs = getShortfall(totalGhs, walletQuery.data.balanceGhs);
+    if (!amountGhs) return { ...wallet, subtitle: `Balance ${balance}`, isDisabled: false };
 
-    const amountGhs = formatDecimal(shortfall);
     const canTopUp = isOnline && gatewayOptions.some((option) => !option.isDisabled);
     return {
       ...wallet,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/types';
 import { StepProgress } from '../../ui';
+import { JOB_STATUSES } from './status';
 
-const STEP_STATUSES = ['assigned', 'en_route', 'arrived', 'in_progress', 'completed'];
 const STEP_LABELS = ['Accepted', 'On the way', 'Arrived', 'Started', 'Done'];
 
 interface StatusTimelineProps {
@@ -13,8 +13,8 @@ interface StatusTimelineProps {
 export function StatusTimeline({ status, hideLabels }: StatusTimelineProps): ReactElement {
   return (
     <StepProgress
-      step={STEP_STATUSES.indexOf(status) + 1}
-      stepCount={STEP_STATUSES.length}
+      step={JOB_STATUSES.indexOf(status) + 1}
+      stepCount={JOB_STATUSES.length}
       labels={hideLabels ? undefined : STEP_LABELS}
     />
   );

@@ -3,6 +3,15 @@ import type { Tone } from '../../theme';
 
 type Status = Schemas['BookingStatus'];
 
+/** The statuses of an accepted job, in order. */
+export const JOB_STATUSES: Status[] = [
+  'assigned',
+  'en_route',
+  'arrived',
+  'in_progress',
+  'completed',
+];
+
 export const statusLabels: Record<Status, string> = {
   pending: 'Pending',
   assigned: 'Accepted',

@@ -125,7 +125,7 @@ test('catches up from the last message before a gap', async () => {
   );
 });
 
-test('does not fetch again for a hole that the server’s answer also has', async () => {
+test('does not fetch again for a gap that the server’s response also has', async () => {
   storedMessages = [buildMessage(1), buildMessage(3)];
   await openChat();
   fakeApi.resetHistory();
@@ -134,7 +134,7 @@ test('does not fetch again for a hole that the server’s answer also has', asyn
   expect(fakeApi.history.get.map(({ url }) => url)).not.toContain(MESSAGES_PATH);
 });
 
-test('drops held messages that were erased on the server', async () => {
+test('drops cached messages that were erased on the server', async () => {
   storedMessages = [buildMessage(1), buildMessage(2)];
   await openChat();
   storedMessages.pop();
@@ -152,7 +152,7 @@ test('marks the newest received message as read', async () => {
 
 test('sends a message again under the same requestId when its ack was lost', async () => {
   await openChat();
-  socketServer.answerFrame = () => null;
+  socketServer.getAck = () => null;
   typeAndSend('Text 1');
   await screen.findByText('Sending…');
   await waitFor(() => expect(listSentFrames()).toHaveLength(1));
@@ -162,7 +162,7 @@ test('sends a message again under the same requestId when its ack was lost', asy
   storedMessages = [
     buildMessage(1, { senderId: 'customer-1', requestId: listSentFrames()[0].requestId }),
   ];
-  socketServer.answerFrame = () => ({ data: storedMessages[0] });
+  socketServer.getAck = () => ({ data: storedMessages[0] });
   await connectSocket();
 
   await waitFor(() => expect(useOutboxStore.getState().messages).toEqual([]));
@@ -172,7 +172,7 @@ test('sends a message again under the same requestId when its ack was lost', asy
 
 test('keeps a refused message with the reason', async () => {
   await openChat();
-  socketServer.answerFrame = () => buildError('rate_limited');
+  socketServer.getAck = () => buildError('rate_limited');
   typeAndSend('Are you close?');
   expect(await screen.findByText(/^Too many tries/)).toBeOnTheScreen();
   expect(screen.getByText('Are you close?')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { colors, radii, sizes, spacing, textStyles } from '../../theme';
 import { Chip, FieldError, IconButton, PhotoPicker, Row } from '../../ui';
-import { useDraftStore } from './drafts';
+import { useChatDraftStore } from './drafts';
 import { sendMessage } from './outbox';
 
 const MAX_MESSAGE_CHARACTERS = 1000;
@@ -15,12 +15,12 @@ interface ComposerProps {
 }
 
 export function Composer({ bookingId, quickReplies }: ComposerProps): ReactElement {
-  const draft = useDraftStore((drafts) => drafts[bookingId] ?? '');
+  const draft = useChatDraftStore((drafts) => drafts[bookingId] ?? '');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const text = draft.trim();
   const isTooLong = Array.from(text).length > MAX_MESSAGE_CHARACTERS;
 
-  const setDraft = (value: string): void => useDraftStore.setState({ [bookingId]: value });
+  const setDraft = (value: string): void => useChatDraftStore.setState({ [bookingId]: value });
   const sendDraft = (): void => {
     sendMessage(bookingId, { text });
     setDraft('');

@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 import { formatTime } from '../../lib/dates';
 import { colors, radii, spacing } from '../../theme';
 import { Button, Column, Icon, Photo, Row, Text, type IconName } from '../../ui';
-import { deliverMessage, removeOutgoing, type OutgoingMessage } from './outbox';
+import { deliverMessage, removeOutgoingMessage, type OutgoingMessage } from './outbox';
 
 interface BubbleProps {
   isOwn: boolean;
@@ -67,7 +67,11 @@ export function OutgoingBubble({ message }: { message: OutgoingMessage }): React
       <Bubble
         isOwn
         text={text}
-        photo={photoUri && <Image source={photoUri} accessibilityLabel="Your photo" style={styles.photo} />}
+        photo={
+          photoUri && (
+            <Image source={photoUri} accessibilityLabel="Your photo" style={styles.photo} />
+          )
+        }
         caption={isSending ? 'Sending…' : 'Not sent'}
         captionIcon={isSending ? undefined : 'alert-circle'}
       />
@@ -76,7 +80,7 @@ export function OutgoingBubble({ message }: { message: OutgoingMessage }): React
           <Text role="alert" variant="caption" color="error" align="right">
             {state === 'refused' ? refusalText : 'Waiting for a connection'}
           </Text>
-          <Button variant="link" label="Delete" onPress={() => removeOutgoing(requestId)} />
+          <Button variant="link" label="Delete" onPress={() => removeOutgoingMessage(requestId)} />
           <Button variant="link" label="Retry" onPress={() => void deliverMessage(message)} />
         </Row>
       )}

@@ -2,6 +2,6 @@ import { create } from 'zustand';
 import { registerSessionCleanup } from '../../stores/session';
 
 /** Typed text by booking id, so that leaving the chat for the map loses nothing. */
-export const useDraftStore = create<Record<string, string | undefined>>(() => ({}));
+export const useChatDraftStore = create<Record<string, string | undefined>>(() => ({}));
 
-registerSessionCleanup(() => useDraftStore.setState({}, true));
+registerSessionCleanup(() => useChatDraftStore.setState({}, true));

@@ -30,11 +30,11 @@ export const useOutboxStore = createUserStore<{ messages: OutgoingMessage[] }>(
 
 const requestIdsInFlight = new Set<string>();
 
-function findOutgoing(requestId: string): OutgoingMessage | undefined {
+function findOutgoingMessage(requestId: string): OutgoingMessage | undefined {
   return useOutboxStore.getState().messages.find((message) => message.requestId === requestId);
 }
 
-function updateOutgoing(requestId: string, changes: Partial<OutgoingMessage>): void {
+function updateOutgoingMessage(requestId: string, changes: Partial<OutgoingMessage>): void {
   void useOutboxStore.setState(({ messages }) => ({
     messages: messages.map((message) =>
       message.requestId === requestId ? { ...message, ...changes } : message,
@@ -42,7 +42,7 @@ function updateOutgoing(requestId: string, changes: Partial<OutgoingMessage>): v
   }));
 }
 
-export function removeOutgoing(requestId: string): void {
+export function removeOutgoingMessage(requestId: string): void {
   void useOutboxStore.setState(({ messages }) => ({
     messages: messages.filter((message) => message.requestId !== requestId),
   }));
@@ -50,12 +50,13 @@ export function removeOutgoing(requestId: string): void {
 
 function receiveMessage(message: Schemas['Message']): void {
   storeMessage(message);
-  if (message.requestId && findOutgoing(message.requestId)) removeOutgoing(message.requestId);
+  if (message.requestId && findOutgoingMessage(message.requestId))
+    removeOutgoingMessage(message.requestId);
 }
 
 async function sendFrame(requestId: string): Promise<void> {
   // Sign-out empties the outbox, also during an upload.
-  const outgoing = findOutgoing(requestId);
+  const outgoing = findOutgoingMessage(requestId);
   if (!outgoing) return;
   const { bookingId, text, imageUrl } = outgoing;
   const data = { bookingId, text, imageUrl };
@@ -70,13 +71,14 @@ export async function deliverMessage(outgoing: OutgoingMessage): Promise<void> {
   const { requestId, bookingId, photoUri, imageUrl } = outgoing;
   if (requestIdsInFlight.has(requestId)) return;
   requestIdsInFlight.add(requestId);
-  updateOutgoing(requestId, { state: 'sending' });
+  updateOutgoingMessage(requestId, { state: 'sending' });
   try {
-    if (photoUri && !imageUrl) updateOutgoing(requestId, { imageUrl: await uploadPhoto(photoUri) });
+    if (photoUri && !imageUrl)
+      updateOutgoingMessage(requestId, { imageUrl: await uploadPhoto(photoUri) });
     await sendFrame(requestId);
   } catch (error) {
-    if (isTransientError(error)) return updateOutgoing(requestId, { state: 'failed' });
-    updateOutgoing(requestId, { state: 'refused', refusalText: getErrorMessage(error) });
+    if (isTransientError(error)) return updateOutgoingMessage(requestId, { state: 'failed' });
+    updateOutgoingMessage(requestId, { state: 'refused', refusalText: getErrorMessage(error) });
     if (hasErrorCode(error, 'chat_read_only', 'not_found'))
       void queryClient.invalidateQueries({ queryKey: queryKeys.booking(bookingId) });
   } finally {

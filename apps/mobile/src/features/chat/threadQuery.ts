@@ -9,20 +9,23 @@ import { EMPTY_THREAD, hasGap, listSyncedMessages, mergeMessages, type Thread } 
 
 type Message = Schemas['Message'];
 
-export const CATCH_UP_RETRY_MS = 4000;
+const CATCH_UP_RETRY_MS = 4000;
 
 function getCachedThread(bookingId: string): Thread {
   return queryClient.getQueryData(queryKeys.messages(bookingId)) ?? EMPTY_THREAD;
 }
 
-/** Returns `held` and every later message. */
-async function fetchRemainingMessages(bookingId: string, held: Message[]): Promise<Message[]> {
+/** Returns `synced` and every later message. */
+async function fetchRemainingMessages(bookingId: string, synced: Message[]): Promise<Message[]> {
   const path = `/bookings/${bookingId}/messages`;
   try {
-    return [...held, ...(await getAllItems<Message>(path, { after: held.at(-1)?.id }, 'after'))];
+    return [
+      ...synced,
+      ...(await getAllItems<Message>(path, { after: synced.at(-1)?.id }, 'after')),
+    ];
   } catch (error) {
-    // The last held message was erased with its sender's account.
-    if (held.length > 0 && hasErrorCode(error, 'invalid_request'))
+    // The last synced message was erased with its sender's account.
+    if (synced.length > 0 && hasErrorCode(error, 'invalid_request'))
       return fetchRemainingMessages(bookingId, []);
     throw error;
   }
@@ -31,9 +34,9 @@ async function fetchRemainingMessages(bookingId: string, held: Message[]): Promi
 async function fetchThread(bookingId: string): Promise<Thread> {
   const cached = getCachedThread(bookingId);
   const booking = queryClient.getQueryData<Schemas['Booking']>(queryKeys.booking(bookingId));
-  // After a booking ends, a participant can delete their account and with it any held message.
-  const held = booking && isEnded(booking.status) ? [] : listSyncedMessages(cached);
-  const messages = await fetchRemainingMessages(bookingId, held);
+  // After a booking ends, a participant can delete their account and with it any synced message.
+  const synced = booking && isEnded(booking.status) ? [] : listSyncedMessages(cached);
+  const messages = await fetchRemainingMessages(bookingId, synced);
 
   const cachedIds = new Set(cached.messages.map((message) => message.id));
   const receivedDuringFetch = getCachedThread(bookingId).messages.filter(

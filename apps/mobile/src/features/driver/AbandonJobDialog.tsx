@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { sendJson } from '../../api/client';
 import type { Schemas } from '../../api/types';
+import { limitCharacters } from '../../lib/validation';
 import { Chip, ConfirmDialog, FormTextField, Row, useFormSubmission } from '../../ui';
 import { storeJob } from './queries';
 import { flushStageQueue } from './stageQueue';
@@ -17,7 +18,7 @@ const abandonSchema = z.object({
     .check(
       z.trim(),
       z.minLength(1, 'Choose a reason or write your own.'),
-      z.maxLength(MAX_REASON_CHARACTERS, `Use at most ${MAX_REASON_CHARACTERS} characters.`),
+      limitCharacters(MAX_REASON_CHARACTERS),
     ),
 });
 

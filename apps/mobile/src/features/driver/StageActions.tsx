@@ -7,7 +7,7 @@ import { Button, Column, Text } from '../../ui';
 import { AbandonJobDialog } from './AbandonJobDialog';
 import { CompleteJobSheet } from './CompleteJobSheet';
 import { enqueueStageChange } from './stageQueue';
-import { getStartObstacle, stageLabels, type Stage } from './stages';
+import { getStartError, stageLabels, type Stage } from './stages';
 import { useAvailability } from './useAvailability';
 import { useJobsQuery } from './useJobs';
 import { useLocationConsent } from './useLocationConsent';
@@ -25,7 +25,7 @@ export function StageActions({ job, nextStage }: StageActionsProps): ReactElemen
   const isOffDuty = useDriverQuery().data?.online === false;
   const availability = useAvailability();
   const { isLocked, lockTaps } = useTapLock();
-  const obstacle = getStartObstacle(job, useJobsQuery().data ?? [], useNow(CLOCK_INTERVAL_MS));
+  const startError = getStartError(job, useJobsQuery().data ?? [], useNow(CLOCK_INTERVAL_MS));
 
   const closeSheet = (): void => setOpenSheet(undefined);
   const advanceJob = (proofPhotoUri?: string): void => {
@@ -47,7 +47,7 @@ export function StageActions({ job, nextStage }: StageActionsProps): ReactElemen
   };
 
   const note =
-    obstacle ?? (isOffDuty && nextStage === 'en_route' && 'Setting off puts you online.');
+    startError ?? (isOffDuty && nextStage === 'en_route' && 'Setting off puts you online.');
   return (
     <Column gap="xs">
       {note ? (
@@ -57,7 +57,7 @@ export function StageActions({ job, nextStage }: StageActionsProps): ReactElemen
       ) : null}
       <Button
         label={stageLabels[nextStage]}
-        disabled={obstacle !== undefined}
+        disabled={startError !== undefined}
         loading={isLocked}
         onPress={handleStagePress}
       />

@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getJson } from '../../api/client';
 import { getAllItems } from '../../api/pagination';
-import { queryClient } from '../../api/queryClient';
+import { invalidateKeys, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { isEnded } from '../bookings';
@@ -22,11 +22,7 @@ export function useEarningsQuery(): UseQueryResult<Schemas['Earnings']> {
 }
 
 export async function refreshJobs(): Promise<void> {
-  await Promise.all(
-    [queryKeys.bookings, queryKeys.driver].map((queryKey) =>
-      queryClient.invalidateQueries({ queryKey }),
-    ),
-  );
+  await invalidateKeys(queryKeys.bookings, queryKeys.driver);
 }
 
 export function removeOpenJob(bookingId: string): void {
@@ -35,7 +31,7 @@ export function removeOpenJob(bookingId: string): void {
   );
 }
 
-/** Shows the server's answer at once, even if the connection drops before the next refetch. */
+/** Shows the server's response at once, even if the connection drops before the next refetch. */
 export function storeJob(job: Booking): void {
   queryClient.setQueryData(jobsQueryOptions.queryKey, (jobs) =>
     jobs?.map((other) => (other.id === job.id ? job : other)),

@@ -29,7 +29,7 @@ test('sends changes in order, and a repeated one once', async () => {
   expect(listSentStatuses()).toEqual(['arrived', 'in_progress']);
 });
 
-test('holds later changes back while an earlier one gets no answer', async () => {
+test('holds later changes back while an earlier one gets no response', async () => {
   fakeApi.onPost(STATUS_PATH).networkError();
   enqueueStageChange({ bookingId, status: 'arrived' });
   enqueueStageChange({ bookingId, status: 'in_progress' });

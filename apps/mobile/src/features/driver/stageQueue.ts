@@ -15,7 +15,7 @@ import { stageLabels, type Stage } from './stages';
 export const STAGE_RETRY_INTERVAL_MS = 15_000;
 export const SLOW_SEND_MS = 3000;
 
-export interface StageChange {
+interface StageChange {
   bookingId: string;
   status: Stage;
   /** The local file of a proof photo. `proofPhotoUrl` is set once it is uploaded. */
@@ -67,7 +67,10 @@ async function sendChange(change: StageChange): Promise<void> {
 }
 
 /** The job's later changes depend on the refused one, so they go with it. */
-async function discardRefused({ bookingId, status }: StageChange, error: unknown): Promise<void> {
+async function discardRefusedChange(
+  { bookingId, status }: StageChange,
+  error: unknown,
+): Promise<void> {
   const message = `“${stageLabels[status]}” wasn’t saved. ${getErrorMessage(error)}`;
   await useStageQueue.setState(({ changes }) => ({
     changes: changes.filter((other) => other.bookingId !== bookingId),
@@ -93,7 +96,7 @@ async function sendChanges(): Promise<void> {
     } catch (error) {
       if (!isQueued(change)) continue;
       if (isTransientError(error) || hasErrorCode(error, 'rate_limited')) return;
-      await discardRefused(change, error);
+      await discardRefusedChange(change, error);
     }
   }
 }

@@ -1,6 +1,6 @@
 import { buildBooking } from '../../../test/builders';
 import { errorMessages } from '../../api/errorMessages';
-import { applyStageChanges, getStartObstacle, isCashJob, sortJobs } from './stages';
+import { applyStageChanges, getStartError, isCashJob, sortJobs } from './stages';
 
 const NOW = Date.parse('2027-01-11T09:00:00Z');
 
@@ -18,15 +18,13 @@ test.each([
 test.each([
   ['2027-01-11T11:00:00Z', undefined],
   ['2027-01-11T11:00:01Z', errorMessages.start_too_early],
-])('at 09:00, a job scheduled for %s has the obstacle %s', (scheduledFor, expected) => {
-  expect(getStartObstacle(buildBooking({ status: 'assigned', scheduledFor }), [], NOW)).toBe(
-    expected,
-  );
+])('at 09:00, a job scheduled for %s has the start error %s', (scheduledFor, expected) => {
+  expect(getStartError(buildBooking({ status: 'assigned', scheduledFor }), [], NOW)).toBe(expected);
 });
 
 test('a job cannot start while another is under way', () => {
   const otherJob = buildBooking({ id: 'booking-2', status: 'arrived' });
-  expect(getStartObstacle(buildBooking({ status: 'assigned' }), [otherJob], NOW)).toBe(
+  expect(getStartError(buildBooking({ status: 'assigned' }), [otherJob], NOW)).toBe(
     errorMessages.driver_busy,
   );
 });

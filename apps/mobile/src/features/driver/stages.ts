@@ -2,15 +2,14 @@ import type { Schemas } from '../../api/types';
 import { errorMessages } from '../../api/errorMessages';
 import { parsePesewas } from '../../lib/money';
 import type { Coordinates } from '../../lib/geo';
-import { getBookingTime, isEnded, isLive } from '../bookings';
+import { getBookingTime, isEnded, isLive, JOB_STATUSES } from '../bookings';
 
 type Booking = Schemas['Booking'];
 type Status = Schemas['BookingStatus'];
 
-/** The stages that a driver can reach without a connection. Accepting needs the server's answer. */
+/** The stages that a driver can reach without a connection. Accepting needs the server's response. */
 export type Stage = Extract<Status, 'en_route' | 'arrived' | 'in_progress' | 'completed'>;
 
-const STATUS_ORDER: Status[] = ['assigned', 'en_route', 'arrived', 'in_progress', 'completed'];
 const MAX_EARLY_START_MS = 2 * 60 * 60 * 1000;
 
 export const nextStages: Partial<Record<Status, Stage>> = {
@@ -36,12 +35,12 @@ export function applyStageChanges(
   const isAhead =
     status &&
     !isEnded(job.status) &&
-    STATUS_ORDER.indexOf(status) > STATUS_ORDER.indexOf(job.status);
+    JOB_STATUSES.indexOf(status) > JOB_STATUSES.indexOf(job.status);
   return isAhead ? { ...job, status } : job;
 }
 
 /** The server's reason to refuse `en_route`, known in advance so that it is not found out after a queued trip. */
-export function getStartObstacle(job: Booking, jobs: Booking[], now: number): string | undefined {
+export function getStartError(job: Booking, jobs: Booking[], now: number): string | undefined {
   if (job.status !== 'assigned') return undefined;
   if (job.scheduledFor && Date.parse(job.scheduledFor) - now > MAX_EARLY_START_MS)
     return errorMessages.start_too_early;

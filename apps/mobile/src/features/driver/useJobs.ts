@@ -32,7 +32,7 @@ export function usePastJobsQuery(): UseInfiniteQueryResult<Booking[]> {
     : query;
 }
 
-/** The job list stands in when it is newer, so a job that was never opened still opens offline. */
+/** The job list is the source when it is newer, so a job that was never opened still opens offline. */
 export function useJob(bookingId: string): { job?: Booking; query: UseQueryResult<Booking> } {
   const query = useBookingQuery(bookingId);
   const jobsQuery = useJobsQuery();

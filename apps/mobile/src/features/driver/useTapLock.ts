@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-export const TAP_LOCK_MS = 700;
+const TAP_LOCK_MS = 700;
 
-/** The stage button becomes the next stage's at once, so a double tap would skip a stage for good. */
+/** The stage button becomes the next stage's at once, so a double tap would skip a stage irreversibly. */
 export function useTapLock(): { isLocked: boolean; lockTaps: () => void } {
   const [isLocked, setIsLocked] = useState(false);
   useEffect(() => {

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { getAdapters, type PermissionState, type Unsubscribe } from '../../adapters';
-import { getJson, sendJson } from '../../api/client';
+import { sendJson } from '../../api/client';
+import { notificationSettingsQueryOptions } from '../../api/queries';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { socket } from '../../api/socket';
@@ -50,8 +51,7 @@ async function isAlertEnabled(type: Schemas['NotificationType']): Promise<boolea
   if (!setting) return true;
   const settings = await queryClient
     .fetchQuery({
-      queryKey: queryKeys.notificationSettings,
-      queryFn: () => getJson<Schemas['NotificationSettings']>('/me/notification-settings'),
+      ...notificationSettingsQueryOptions,
       retry: false,
     })
     .catch(() => undefined);

@@ -4,15 +4,15 @@ import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { sendJson } from '../../api/client';
 import type { Schemas } from '../../api/types';
+import { removeCodeSeparators } from '../../lib/validation';
 import { useIsOnline } from '../../stores/connection';
 import { Button, Card, ErrorBanner, FormTextField, useFormSubmission } from '../../ui';
 import { cachePayment } from './queries';
 
 const schema = z.object({
-  otp: z.string().check(
-    z.overwrite((text) => text.replace(/[\s-]/g, '')),
-    z.minLength(1, 'Enter the code from the text message.'),
-  ),
+  otp: z
+    .string()
+    .check(removeCodeSeparators(), z.minLength(1, 'Enter the code from the text message.')),
 });
 
 export function OtpForm({ payment }: { payment: Schemas['Payment'] }): ReactElement {

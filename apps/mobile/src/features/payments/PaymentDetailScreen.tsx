@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { getAdapters } from '../../adapters';
 import { formatAmount } from '../../lib/money';
 import { openDrawerScreen, type ScreenProps } from '../../navigation/routes';
 import { colors } from '../../theme';
@@ -7,6 +6,7 @@ import {
   Badge,
   Banner,
   Column,
+  copyReference,
   Header,
   HeroCard,
   IconTile,
@@ -15,18 +15,12 @@ import {
   OfflineBadge,
   QueryState,
   Screen,
-  showToast,
   Text,
   useLastUpdatedLabel,
 } from '../../ui';
 import { PaymentFacts } from './PaymentFacts';
 import { describeFailure, paymentMethods, paymentStatuses } from './paymentLabels';
 import { usePaymentQuery } from './queries';
-
-async function copyReference(reference: string): Promise<void> {
-  await getAdapters().system.copyText(reference);
-  showToast('Reference copied.');
-}
 
 export function PaymentDetailScreen({
   navigation,

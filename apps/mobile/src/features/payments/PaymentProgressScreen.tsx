@@ -5,7 +5,7 @@ import { Button, Header, OfflineBadge, OfflineBanner, QueryState, Screen } from 
 import { paymentMethods } from './paymentLabels';
 import { reopenPaymentForm } from './paymentNavigation';
 import { PaymentOutcome } from './PaymentOutcome';
-import { rememberChoice, untrackPayment, usePaymentStore } from './paymentStore';
+import { saveLastChoice, untrackPayment, usePaymentStore } from './paymentStore';
 import { PendingPayment } from './PendingPayment';
 import { isPaymentPending, usePaymentQuery } from './queries';
 import { StopPaymentButton } from './StopPaymentButton';
@@ -33,7 +33,7 @@ export function PaymentProgressScreen({
     if (request) reopenPaymentForm(request);
   };
   const payFromWallet = (): void => {
-    rememberChoice('/checkouts', { method: 'wallet' });
+    saveLastChoice('/checkouts', { method: 'wallet' });
     retry();
   };
   const renderFooter = (): ReactElement => {

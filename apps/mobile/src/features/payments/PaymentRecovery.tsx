@@ -17,7 +17,7 @@ async function restorePayment(): Promise<void> {
   if (paymentId) navigationRef.navigate('PaymentProgress', { paymentId });
 }
 
-/** Reopens the payment that a restart interrupted, and offers to repeat one that got no answer. */
+/** Reopens the payment that a restart interrupted, and offers to repeat one that got no response. */
 export function PaymentRecovery(): ReactElement | null {
   useEffect(() => void restorePayment(), []);
   useTrackedPaymentCompletion();

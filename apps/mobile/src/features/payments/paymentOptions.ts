@@ -17,7 +17,7 @@ export interface PaymentOption {
 
 export type OptionKey = Pick<PaymentOption, 'method' | 'savedCardId'>;
 
-export function isSameOption(first: OptionKey, second: OptionKey | undefined): boolean {
+function isSameOption(first: OptionKey, second: OptionKey | undefined): boolean {
   return first.method === second?.method && first.savedCardId === second.savedCardId;
 }
 

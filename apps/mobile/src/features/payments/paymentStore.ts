@@ -7,9 +7,9 @@ export type PaymentRequest =
   | { path: '/wallet/top-ups'; body: Schemas['TopUpRequest']; resumeSubscriptionId?: string };
 
 interface PaymentState {
-  /** Kept until the server confirms a request with it, so a lost answer cannot cause a second charge. */
+  /** Kept until the server confirms a request with it, so a lost response cannot cause a second charge. */
   idempotencyKey?: string;
-  /** Sent without an answer. It may or may not have taken effect. */
+  /** Sent without a response. It may or may not have taken effect. */
   unconfirmedRequest?: PaymentRequest;
   /** A mobile money or card payment that is pending, or whose failure the customer has not seen. */
   trackedPayment?: { id: string; request: PaymentRequest };
@@ -28,7 +28,7 @@ export const usePaymentStore = createUserStore<PaymentState>(
 );
 
 /** The next form for `path` presets `choice`. */
-export function rememberChoice(
+export function saveLastChoice(
   path: PaymentRequest['path'],
   choice: Schemas['PaymentChoice'],
 ): void {

@@ -65,7 +65,7 @@ test('uses a new key after the server reports the old one as used', async () => 
   expect(new Set(getSentKeys()).size).toBe(2);
 });
 
-test('stops retrying after a minute without an answer and asks the customer', async () => {
+test('stops retrying after a minute without a response and asks the customer', async () => {
   jest.useFakeTimers();
   fakeApi.onPost(PATH).networkError();
 
@@ -76,7 +76,7 @@ test('stops retrying after a minute without an answer and asks the customer', as
   expect(screen.getByText('Finish your payment')).toBeOnTheScreen();
 });
 
-test('keeps nothing of an answer that arrives after sign-out', async () => {
+test('keeps nothing of a response that arrives after sign-out', async () => {
   fakeApi.onPost(PATH).reply(async () => {
     await endSession('signed_out');
     return [201, { payment: buildPayment() }];

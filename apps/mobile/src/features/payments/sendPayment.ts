@@ -6,7 +6,7 @@ import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { showPaymentResult } from './paymentNavigation';
-import { rememberChoice, usePaymentStore, type PaymentRequest } from './paymentStore';
+import { saveLastChoice, usePaymentStore, type PaymentRequest } from './paymentStore';
 
 const RETRY_DELAY_MS = 2000;
 // After this timeout, only the customer repeats the request.
@@ -14,7 +14,7 @@ const RETRY_WINDOW_MS = 60_000;
 
 interface SubmissionState {
   activeSubmission?: Promise<void>;
-  /** The active submission has had at least one attempt without an answer. */
+  /** The active submission has had at least one attempt without a response. */
   isRetrying?: boolean;
 }
 
@@ -66,7 +66,7 @@ async function submitPayment(request: PaymentRequest): Promise<void> {
     unconfirmedRequest: undefined,
     trackedPayment: result.booking ? undefined : { id: result.payment.id, request },
   });
-  rememberChoice(request.path, request.body.payment);
+  saveLastChoice(request.path, request.body.payment);
   void queryClient.invalidateQueries({ queryKey: queryKeys.wallet });
   showPaymentResult(request, result);
 }

@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
-import { sendJson } from '../../api/client';
 import { errorMessages } from '../../api/errorMessages';
 import type { Schemas } from '../../api/types';
+import { updateUser } from '../../api/updateUser';
 import { formatPhoneNumber, parsePhoneNumber } from '../../lib/phone';
-import { updateSessionUser, useUser } from '../../stores/session';
+import { useUser } from '../../stores/session';
 import { useFormSubmission, type FormSubmission } from '../../ui';
 import { NETWORKS, suggestNetwork } from './mobileNetworks';
 import { CARD_RETURN_URL } from './paymentNavigation';
@@ -86,8 +86,7 @@ export function usePaymentForm({
     send: async (fields) => {
       const request = option && buildRequest(buildChoice(option, fields));
       if (!request) return;
-      if (needsContactPhone)
-        await updateSessionUser(await sendJson('patch', '/me', { phone: fields.phone }));
+      if (needsContactPhone) await updateUser({ phone: fields.phone });
       await sendPayment(request);
     },
     errorFields: { phone_invalid: 'phone' },

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { getAdapters } from '../../adapters';
 import { sendJson } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessages';
-import { queryClient } from '../../api/queryClient';
+import { invalidateKeys, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { formatAmount } from '../../lib/money';
@@ -20,7 +20,7 @@ const BOOKING_FLOW_ROUTES = [
   'PaymentProgress',
 ];
 
-async function resumeSubscription(subscriptionId: string): Promise<void> {
+async function resumeSubscriptionAfterTopUp(subscriptionId: string): Promise<void> {
   try {
     await sendJson('post', `/subscriptions/${subscriptionId}/resume`);
     showToast('Your subscription is active again.');
@@ -32,8 +32,7 @@ async function resumeSubscription(subscriptionId: string): Promise<void> {
 
 function completePayment(payment: Schemas['Payment'], request: PaymentRequest): void {
   untrackPayment(payment.id);
-  for (const queryKey of [queryKeys.wallet, queryKeys.cards])
-    void queryClient.invalidateQueries({ queryKey });
+  void invalidateKeys(queryKeys.wallet, queryKeys.cards);
 
   if (request.path === '/checkouts') {
     if (payment.bookingId && isCurrentRoute(...BOOKING_FLOW_ROUTES))
@@ -45,7 +44,7 @@ function completePayment(payment: Schemas['Payment'], request: PaymentRequest): 
   getAdapters().system.playHaptic('success');
   if (!isCurrentRoute('PaymentProgress'))
     showToast(`${formatAmount(payment.amountGhs)} was added to your wallet.`);
-  if (request.resumeSubscriptionId) void resumeSubscription(request.resumeSubscriptionId);
+  if (request.resumeSubscriptionId) void resumeSubscriptionAfterTopUp(request.resumeSubscriptionId);
 }
 
 /** Acts on the tracked payment's success, whichever screen is open. */

@@ -5,20 +5,15 @@ import * as z from 'zod/mini';
 import { createItemSaver } from '../../api/createItemSaver';
 import { useIsUploadingPhoto } from '../../api/media';
 import type { Schemas } from '../../api/types';
+import { limitCharacters } from '../../lib/validation';
 import { useUser } from '../../stores/session';
 import { showToast, useFormSubmission, type FormSubmission } from '../../ui';
 import { refetchPlaces } from './placeRequests';
 import { useLocationPin, type LocationPin } from './useLocationPin';
 
 const schema = z.object({
-  label: z
-    .string()
-    .check(
-      z.trim(),
-      z.minLength(1, 'Give this place a name.'),
-      z.maxLength(40, 'Use at most 40 characters.'),
-    ),
-  landmark: z.string().check(z.trim(), z.maxLength(200, 'Use at most 200 characters.')),
+  label: z.string().check(z.trim(), z.minLength(1, 'Give this place a name.'), limitCharacters(40)),
+  landmark: z.string().check(z.trim(), limitCharacters(200)),
   // The server checks its form, because only the server normalises it.
   ghanaPostGps: z.string().check(z.trim()),
   photoUrls: z.array(z.string()),

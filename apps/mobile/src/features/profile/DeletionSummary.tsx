@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { getAdapters } from '../../adapters';
 import { formatAmount, parsePesewas } from '../../lib/money';
 import { useUser } from '../../stores/session';
 import { colors } from '../../theme';
 import {
   Column,
+  copyReference,
   DetailRow,
   Divider,
   HeroCard,
@@ -12,15 +12,9 @@ import {
   ListGroup,
   ListRow,
   Row,
-  showToast,
   Text,
 } from '../../ui';
 import type { DeletionPreview } from './deletion';
-
-async function copyReference(claimReference: string): Promise<void> {
-  await getAdapters().system.copyText(claimReference);
-  showToast('Reference copied');
-}
 
 function RemainingMoneyCard({ preview }: { preview: DeletionPreview }): ReactElement | null {
   const { balanceGhs, unconfirmedPaymentsGhs, claimReference } = preview;

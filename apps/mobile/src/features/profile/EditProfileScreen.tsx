@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
-import { sendJson } from '../../api/client';
-import type { Schemas } from '../../api/types';
+import { updateUser } from '../../api/updateUser';
 import { formatPhoneNumber } from '../../lib/phone';
 import type { ScreenProps } from '../../navigation/routes';
-import { updateSessionUser, useUser } from '../../stores/session';
+import { useUser } from '../../stores/session';
 import {
   Avatar,
   Column,
@@ -24,10 +23,6 @@ import { getNextFieldProps, NAME_FIELD, PHONE_FIELD } from '../auth/fieldProps';
 import { nameRule, optionalPhoneRule } from '../auth/fieldRules';
 
 const schema = z.object({ name: nameRule, phone: optionalPhoneRule });
-
-async function updateUser(update: Schemas['UserUpdate']): Promise<void> {
-  await updateSessionUser(await sendJson<Schemas['User']>('patch', '/me', update));
-}
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const user = useUser();

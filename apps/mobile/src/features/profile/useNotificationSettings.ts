@@ -1,13 +1,13 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getJson, sendJson } from '../../api/client';
+import { sendJson } from '../../api/client';
+import { notificationSettingsQueryOptions } from '../../api/queries';
 import { queryClient } from '../../api/queryClient';
-import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 
 type Settings = Schemas['NotificationSettings'];
 
 const PATH = '/me/notification-settings';
-const queryKey = queryKeys.notificationSettings;
+const { queryKey } = notificationSettingsQueryOptions;
 
 interface NotificationSettingsState {
   query: UseQueryResult<Settings>;
@@ -18,7 +18,7 @@ interface NotificationSettingsState {
 }
 
 export function useNotificationSettings(): NotificationSettingsState {
-  const query = useQuery({ queryKey, queryFn: () => getJson<Settings>(PATH) });
+  const query = useQuery(notificationSettingsQueryOptions);
   const mutation = useMutation({
     // One scope sends quick changes in order, so the last one wins.
     scope: { id: PATH },

@@ -53,15 +53,10 @@ export const serviceLabels: Record<Schemas['Service'], ServiceLabels> = {
   },
 };
 
-/** In display order. Contactless is an option of rubbish. */
-export const LISTED_SERVICES = [
-  'rubbish',
-  'supply',
-  'sewage',
-  'towing',
-  'debris',
-  'cargo',
-] as const;
+/** In the order of `serviceLabels`. Contactless is an option of rubbish. */
+export const LISTED_SERVICES = (Object.keys(serviceLabels) as Schemas['Service'][]).filter(
+  (service) => service !== 'contactless',
+);
 
 export function hasDropPoint(service: Schemas['Service']): boolean {
   return service === 'towing' || service === 'cargo';

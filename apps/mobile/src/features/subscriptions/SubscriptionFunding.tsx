@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWalletQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
-import { formatAmount, formatDecimal, parsePesewas } from '../../lib/money';
+import { formatAmount, getShortfall } from '../../lib/money';
 import { useIsOnline } from '../../stores/connection';
 import { Banner, Button, ErrorBanner, ListGroup, ListRow, showToast } from '../../ui';
 import { resumeSubscription } from './subscriptionRequests';
@@ -15,9 +15,7 @@ interface SubscriptionProps {
 /** What the wallet lacks for one pickup. Undefined when it is enough or an amount is unknown. */
 function useShortfall({ priceGhs }: Schemas['Subscription']): string | undefined {
   const wallet = useWalletQuery().data;
-  if (!priceGhs || !wallet) return undefined;
-  const shortfall = parsePesewas(priceGhs) - parsePesewas(wallet.balanceGhs);
-  return shortfall > 0 ? formatDecimal(shortfall) : undefined;
+  return priceGhs && wallet && getShortfall(priceGhs, wallet.balanceGhs);
 }
 
 export function WalletRow(): ReactElement {

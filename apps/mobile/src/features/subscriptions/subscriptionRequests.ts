@@ -1,11 +1,11 @@
 import { sendJson } from '../../api/client';
-import { queryClient } from '../../api/queryClient';
+import { invalidateKeys, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 
 type Subscription = Schemas['Subscription'];
 
-/** Refetches after a failure too, since a request without an answer may have taken effect. */
+/** Refetches after a failure too, since a request without a response may have taken effect. */
 async function sendAndRefetch(...request: Parameters<typeof sendJson>): Promise<void> {
   try {
     await sendJson(...request);
@@ -22,8 +22,7 @@ export function refetchSubscriptions(): Promise<void> {
 
 async function cancelPickup({ bookingId }: Schemas['UpcomingPickup']): Promise<void> {
   await sendAndRefetch('post', `/bookings/${bookingId}/cancel`);
-  for (const queryKey of [queryKeys.bookings, queryKeys.wallet])
-    void queryClient.invalidateQueries({ queryKey });
+  void invalidateKeys(queryKeys.bookings, queryKeys.wallet);
 }
 
 export function resumeSubscription(id: string): Promise<void> {

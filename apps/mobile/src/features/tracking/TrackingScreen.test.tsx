@@ -163,7 +163,7 @@ test('denied notifications show a banner', async () => {
   expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
 });
 
-test('Cancel is gone once the driver is on the way', async () => {
+test('Cancel is hidden once the driver is on the way', async () => {
   await renderTracking({ status: 'assigned' });
   expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
 
