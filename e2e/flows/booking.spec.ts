@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
-import { expectText, getButton, getField, takeHousePhoto } from '../support/account';
+import { takeHousePhoto } from '../support/account';
 import { arrangeBooking, getBookingRows, openBookings } from '../support/bookings';
 import {
   arrangeCustomer,
   continueToCheckout,
   expectTracking,
   getConfirmButton,
-  getRadio,
   listCurrentBookings,
   openCheckout,
   openServiceForm,
@@ -14,6 +13,7 @@ import {
   pickTripPoint,
 } from '../support/checkout';
 import { expect, test } from '../support/fixtures';
+import { expectText, getButton, getField, getRadio } from '../support/locators';
 
 /** Returns a function that reads how many taps the page has received since this call. */
 async function countTaps(page: Page) {

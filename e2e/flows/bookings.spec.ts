@@ -2,11 +2,11 @@ import {
   arrangeBooking,
   copyCompletedBooking,
   getBookingRows,
-  getVisibleText,
   openBookings,
   openPastBooking,
 } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/locators';
 
 test('a list of 1,000 bookings stays virtualised from its first row to its last', async ({
   server,

@@ -1,8 +1,9 @@
-import { expectText, takeHousePhoto } from '../support/account';
+import { takeHousePhoto } from '../support/account';
 import { arrangeBooking, openTracking } from '../support/bookings';
 import { getComposer, getThread, insertMessages, openChat, typeAndSend } from '../support/chat';
-import { DRIVER_PHONE, pressButton } from '../support/driver';
+import { DRIVER_PHONE } from '../support/driver';
 import { expect, test as base } from '../support/fixtures';
+import { expectText, getButton } from '../support/locators';
 import { doubleTextSize } from '../support/textSize';
 import type { Page } from '@playwright/test';
 
@@ -28,12 +29,12 @@ test('scenario 19: markup and emoji in a message are shown as typed', async ({ c
 });
 
 test('a quick reply reaches the customer', async ({ chat }) => {
-  await pressButton(chat.driverPage, 'I’m on my way');
+  await getButton(chat.driverPage, 'I’m on my way').click();
   await expect(getThread(chat.customerPage)).toContainText('I’m on my way');
 });
 
 test('a photo reaches the driver', async ({ chat }) => {
-  await pressButton(chat.customerPage, 'Add a photo');
+  await getButton(chat.customerPage, 'Add a photo').click();
   await takeHousePhoto(chat.customerPage);
 
   const photo = chat.driverPage.getByRole('button', { name: 'Photo you received' }).locator('img');
@@ -67,9 +68,9 @@ test('reading the chat clears the unread count', async ({ server, openApp }) => 
   const page = await openApp({ user: customer });
   await openTracking(page);
 
-  await pressButton(page, /^Chat.*2/);
+  await getButton(page, /^Chat.*2/).click();
   await expectText(page, 'Are the bags outside?');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
   await expect(page.getByRole('button', { name: 'Chat', exact: true })).toBeVisible();
 });

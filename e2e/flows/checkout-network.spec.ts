@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { expectText, getButton } from '../support/account';
 import type { ApiUser } from '../support/ApiUser';
 import {
   arrangeCustomer,
@@ -11,6 +10,7 @@ import {
 import { test } from '../support/checkoutFixture';
 import { CountingProxy } from '../support/CountingProxy';
 import { expect } from '../support/fixtures';
+import { expectText, getButton } from '../support/locators';
 
 const SLOW_NETWORK = { latency: 400, downloadThroughput: 50_000, uploadThroughput: 50_000 };
 const OUTAGE_MS = 30_000;

@@ -1,4 +1,3 @@
-import { expectHeading, expectText, getButton, getField } from '../support/account';
 import {
   addPromoCode,
   applyPromoCode,
@@ -6,13 +5,13 @@ import {
   continueToCheckout,
   expectTracking,
   getConfirmButton,
-  getRadio,
   listCurrentBookings,
   openCheckout,
   openServiceForm,
 } from '../support/checkout';
 import { test } from '../support/checkoutFixture';
 import { expect } from '../support/fixtures';
+import { expectHeading, expectText, getButton, getField, getRadio } from '../support/locators';
 
 test('acceptance 3: an expired code shows an error and leaves the total unchanged', async ({
   server,

@@ -1,7 +1,9 @@
-import { expectText, takeHousePhoto } from '../support/account';
-import { arrangeBooking, TOWING_REQUEST, waitUntilCached } from '../support/bookings';
-import { DRIVER_PHONE, openJob, pressButton, readDeviceLog } from '../support/driver';
+import { signOut, takeHousePhoto } from '../support/account';
+import { arrangeBooking, TOWING_REQUEST } from '../support/bookings';
+import { readDeviceLog, waitUntilCached } from '../support/deviceStorage';
+import { DRIVER_PHONE, openJob } from '../support/driver';
 import { expect, test } from '../support/fixtures';
+import { expectText, getButton } from '../support/locators';
 
 test('a driver takes a prepaid job through every stage and sees the earnings', async ({
   server,
@@ -10,10 +12,10 @@ test('a driver takes a prepaid job through every stage and sees the earnings', a
   const { customer, driver, booking } = await arrangeBooking(server);
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
 
-  await pressButton(page, 'Accept');
+  await getButton(page, 'Accept').click();
   await expectText(page, 'Paid, collect nothing');
   for (const label of ['En route', 'Arrived', 'Started', 'Completed', 'Complete job', 'Done'])
-    await pressButton(page, label);
+    await getButton(page, label).click();
 
   await expectText(page, 'GH₵20.00');
   const { statusHistory } = await customer.getBooking(booking.id);
@@ -38,7 +40,7 @@ test('going online explains location sharing, then reports a position', async ({
 
   await page.getByRole('switch', { name: 'Online' }).click();
   await expectText(page, 'even with the screen off');
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
 
   await expect
     .poll(() =>
@@ -51,9 +53,7 @@ test('signing out takes the driver offline', async ({ server, openApp }) => {
   const driver = await server.createDriver();
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
 
-  await pressButton(page, 'Open menu');
-  await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await expect
     .poll(() => server.executeSql('SELECT online FROM drivers WHERE user_id = $1', [driver.id]))
@@ -69,8 +69,8 @@ test('completing a cash job confirms the cash', async ({ server, openApp }) => {
   await openJob(page);
   await expectText(page, 'Collect GH₵20.00 in cash');
 
-  await pressButton(page, 'Completed');
-  await pressButton(page, 'Cash received, complete job');
+  await getButton(page, 'Completed').click();
+  await getButton(page, 'Cash received, complete job').click();
 
   await expect
     .poll(async () => (await customer.getBooking(booking.id)).payment.status)
@@ -85,11 +85,11 @@ test('a contactless job completes only with a proof photo', async ({ server, ope
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
   await openJob(page);
 
-  await pressButton(page, 'Completed');
-  await pressButton(page, 'Complete job');
+  await getButton(page, 'Completed').click();
+  await getButton(page, 'Complete job').click();
   await expectText(page, 'Add a photo to show that the rubbish was collected.');
   await takeHousePhoto(page);
-  await pressButton(page, 'Complete job');
+  await getButton(page, 'Complete job').click();
 
   await expect
     .poll(() => customer.getBooking(booking.id))
@@ -101,7 +101,7 @@ test('a declined offer goes to the next driver', async ({ server, openApp }) => 
   const nextDriver = await server.createDriver({ name: 'Yaw Owusu' });
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
 
-  await pressButton(page, 'Decline');
+  await getButton(page, 'Decline').click();
 
   await expectText(page, 'Waiting for offers');
   expect((await customer.getBooking(booking.id)).driverId).toBe(nextDriver.id);
@@ -127,9 +127,9 @@ test('a driver who cannot finish gives a reason, and the customer is refunded', 
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
   await openJob(page);
 
-  await pressButton(page, 'I can’t complete this job');
+  await getButton(page, 'I can’t complete this job').click();
   await page.getByRole('radio', { name: 'Vehicle broke down' }).click();
-  await pressButton(page, 'End job');
+  await getButton(page, 'End job').click();
 
   await expectText(page, 'You ended this job.');
   expect(await customer.getBooking(booking.id)).toMatchObject({
@@ -149,8 +149,8 @@ test('stage changes made offline survive a restart and are applied once', async 
   await page.context().setOffline(true);
   await openJob(page);
 
-  await pressButton(page, 'Arrived');
-  await pressButton(page, 'Started');
+  await getButton(page, 'Arrived').click();
+  await getButton(page, 'Started').click();
   await page.reload();
   await expectText(page, 'Not sent yet: Arrived, Started.');
   expect((await customer.getBooking(booking.id)).status).toBe('en_route');
@@ -173,7 +173,7 @@ test('a job that was cancelled while the driver was offline ends on their screen
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
   await openJob(page);
   await page.context().setOffline(true);
-  await pressButton(page, 'En route');
+  await getButton(page, 'En route').click();
   await expectText(page, 'Not sent yet: En route.');
 
   await customer.sendRequest('POST', `/bookings/${booking.id}/cancel`, {});
@@ -192,7 +192,7 @@ test('Navigate leads to the drop point once a tow has started', async ({ server,
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
   await openJob(page);
 
-  await pressButton(page, 'Navigate');
+  await getButton(page, 'Navigate').click();
 
   expect(await readDeviceLog(page, 'directions')).toEqual([
     { lat: TOWING_REQUEST.dropLat, lng: TOWING_REQUEST.dropLng },

@@ -1,8 +1,9 @@
-import { expectHeading, getButton, signUp } from '../support/account';
+import { signUp } from '../support/account';
 import { getBookingRows, openBookings } from '../support/bookings';
-import { getConfirmButton, getRadio, openCheckout, openTopUp } from '../support/checkout';
+import { getConfirmButton, openCheckout, openTopUp } from '../support/checkout';
 import { DRIVER_PHONE } from '../support/driver';
 import { expect, test } from '../support/fixtures';
+import { expectHeading, getButton, getRadio } from '../support/locators';
 
 const STAGES = [
   { driverButton: 'Accept', customerHeading: 'Driver assigned' },

@@ -1,7 +1,8 @@
-import { expectText, openFromDrawer, submitSignIn } from '../support/account';
+import { openFromDrawer, signOut, submitSignIn } from '../support/account';
 import { arrangeBooking } from '../support/bookings';
-import { pressButton, readDeviceLog } from '../support/driver';
+import { readDeviceLog } from '../support/deviceStorage';
 import { expect, test } from '../support/fixtures';
+import { expectText, getButton } from '../support/locators';
 import type { TestServer } from '../support/TestServer';
 
 const deviceAccess = { notifications: 'granted' as const };
@@ -22,7 +23,7 @@ test('the bell counts a new notification until the inbox is opened', async ({
   const page = await openApp({ user: driver, deviceAccess });
 
   await customer.createBooking(driver);
-  await pressButton(page, 'Notifications, 1 unread');
+  await getButton(page, 'Notifications, 1 unread').click();
   await expectText(page, 'New job offer');
 
   await expect
@@ -35,7 +36,7 @@ test('an inbox row opens its booking', async ({ server, openApp }) => {
   const page = await openApp({ user: customer, deviceAccess });
 
   await openFromDrawer(page, 'Notifications');
-  await pressButton(page, /Driver assigned/);
+  await getButton(page, /Driver assigned/).click();
 
   await expect(page.getByRole('button', { name: 'Details' })).toBeVisible();
 });
@@ -48,10 +49,8 @@ test('scenario 16: after another user signs in, the phone gets no alert for the 
   const nextUser = await server.createCustomer({ name: 'Esi Appiah' });
   const page = await openApp({ user: customer, deviceAccess });
   await expect.poll(() => listTokenOwners(server)).toEqual([customer.id]);
-  await pressButton(page, 'Open menu');
-  await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await pressButton(page, 'Sign in');
+  await signOut(page);
+  await getButton(page, 'Sign in').click();
   await submitSignIn(page, nextUser.session.user.email);
   await expect.poll(() => listTokenOwners(server)).toEqual([nextUser.id]);
 

@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
-import {
-  arrangeBooking,
-  getBookingRows,
-  getVisibleText,
-  openBookings,
-  openPastBooking,
-  waitUntilCached,
-} from '../support/bookings';
+import { signOut, submitSignIn } from '../support/account';
+import { arrangeBooking, getBookingRows, openBookings, openPastBooking } from '../support/bookings';
+import { waitUntilCached } from '../support/deviceStorage';
 import { expect, test } from '../support/fixtures';
-import { PASSWORD } from '../support/TestServer';
+import { expectHeading, getButton, getVisibleText } from '../support/locators';
 
 async function expectCachedBookingAndNoNewBooking(page: Page) {
   await openBookings(page, 'Current');
@@ -77,6 +72,41 @@ test('a booking that was never opened shows its detail offline', async ({ server
   await expect(page.getByRole('button', { name: 'Reconnect to book again' })).toBeDisabled();
 });
 
+test('offline, a booking that was opened earlier shows the newer status of its row', async ({
+  server,
+  openApp,
+}) => {
+  const { customer, driver, booking } = await arrangeBooking(server);
+  const page = await openApp({ user: customer });
+  await openBookings(page, 'Current');
+  await getBookingRows(page, 'Pending').click();
+  await getButton(page, 'Back').click();
+  await driver.advanceBooking(booking.id, 'assigned');
+  await expect(getBookingRows(page, 'Accepted')).toBeVisible();
+  await page.context().setOffline(true);
+
+  await getBookingRows(page, 'Accepted').click();
+
+  await expect(page.getByRole('button', { name: /^Chat with / })).toBeVisible();
+});
+
+test('a sign-out without a connection revokes the session when the network returns', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await server.createCustomer();
+  const page = await openApp({ user: customer });
+  await expectHeading(page, /^Hello/);
+  await page.context().setOffline(true);
+  await signOut(page);
+  await page.reload();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+
+  await page.context().setOffline(false);
+
+  await expect(() => expect(customer.getBalance()).rejects.toThrow('401')).toPass();
+});
+
 test('scenario 15: the next user of a phone sees none of the previous user’s data offline', async ({
   server,
   openApp,
@@ -86,13 +116,9 @@ test('scenario 15: the next user of a phone sees none of the previous user’s d
   const page = await openApp({ user: customer });
   const privateTexts = [booking.reference, 'Anumansa', '80.00'];
   for (const text of privateTexts) await waitUntilCached(page, text);
-  await page.getByRole('button', { name: 'Open menu' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await page.getByLabel('E-mail').fill(nextUser.session.user.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await signOut(page);
+  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, nextUser.session.user.email);
   await expect(page.getByRole('heading', { name: 'Hello, Kofi' })).toBeVisible();
 
   await restartOffline(page);

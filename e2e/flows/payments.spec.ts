@@ -1,4 +1,3 @@
-import { expectHeading, expectText, getButton, getField } from '../support/account';
 import {
   submitCardPage,
   arrangeCustomer,
@@ -6,7 +5,6 @@ import {
   expectTracking,
   GATEWAY_NUMBERS,
   getConfirmButton,
-  getRadio,
   listCurrentBookings,
   openCheckout,
   openServiceForm,
@@ -15,6 +13,7 @@ import {
 } from '../support/checkout';
 import { test } from '../support/checkoutFixture';
 import { expect } from '../support/fixtures';
+import { expectHeading, expectText, getButton, getField, getRadio } from '../support/locators';
 
 test('an approved mobile money payment books, on the network that its number suggests', async ({
   server,

@@ -1,15 +1,6 @@
-import {
-  chooseAddress,
-  createSubscription,
-  expectHeading,
-  expectText,
-  fillFields,
-  getButton,
-  getField,
-  listPlaces,
-  openFromDrawer,
-} from '../support/account';
+import { chooseAddress, createSubscription, listPlaces, openFromDrawer } from '../support/account';
 import { expect, test } from '../support/fixtures';
+import { expectHeading, expectText, fillFields, getButton, getField } from '../support/locators';
 
 test('a place found by search is added to the list', async ({ server, openApp }) => {
   const page = await openApp({ user: await server.createCustomer() });

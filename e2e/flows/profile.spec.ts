@@ -1,12 +1,6 @@
-import {
-  expectHeading,
-  expectText,
-  fillFields,
-  getButton,
-  openFromDrawer,
-  openFromProfile,
-} from '../support/account';
+import { openFromDrawer, openFromProfile } from '../support/account';
 import { expect, test } from '../support/fixtures';
+import { expectHeading, expectText, fillFields, getButton } from '../support/locators';
 import { PASSWORD } from '../support/TestServer';
 
 test('a new name and phone number appear on Profile', async ({ server, openApp }) => {

@@ -1,4 +1,3 @@
-import { expectText, getButton } from '../support/account';
 import { openBookings } from '../support/bookings';
 import {
   arrangeCustomer,
@@ -6,12 +5,12 @@ import {
   expectTracking,
   fillSchedule,
   getConfirmButton,
-  getRadio,
   listCurrentBookings,
   openServiceForm,
   scheduleBooking,
 } from '../support/checkout';
 import { expect, test } from '../support/fixtures';
+import { expectText, getButton, getRadio } from '../support/locators';
 
 test('acceptance 5: a time 30 minutes ahead is refused with the 60-minute minimum', async ({
   server,

@@ -1,13 +1,6 @@
-import {
-  expectHeading,
-  expectText,
-  fillFields,
-  getButton,
-  getField,
-  readResetCode,
-  submitSignIn,
-} from '../support/account';
+import { readResetCode, submitSignIn } from '../support/account';
 import { expect, test } from '../support/fixtures';
+import { expectHeading, expectText, fillFields, getButton, getField } from '../support/locators';
 
 const EMAIL = 'ama@example.com';
 

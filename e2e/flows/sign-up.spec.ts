@@ -1,11 +1,6 @@
 import {
   chooseAddress,
-  expectHeading,
-  expectText,
-  fillFields,
   fillSignUp,
-  getButton,
-  getField,
   openFromProfile,
   signUp,
   submitSignIn,
@@ -13,6 +8,7 @@ import {
 } from '../support/account';
 import { OSU } from '../support/ApiUser';
 import { expect, test } from '../support/fixtures';
+import { expectHeading, expectText, fillFields, getButton, getField } from '../support/locators';
 
 const SELECT_PLACES = `SELECT places.* FROM places JOIN users ON users.id = user_id WHERE email = 'ama@example.com'`;
 

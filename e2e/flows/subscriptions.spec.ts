@@ -1,14 +1,8 @@
 import type { Page } from '@playwright/test';
-import {
-  AFTER_GENERATION,
-  createSubscription,
-  expectHeading,
-  expectText,
-  getButton,
-  openFromDrawer,
-} from '../support/account';
+import { AFTER_GENERATION, createSubscription, openFromDrawer } from '../support/account';
 import { expect, test as base } from '../support/fixtures';
 import type { ApiUser } from '../support/ApiUser';
+import { expectHeading, expectText, getButton } from '../support/locators';
 
 const test = base.extend<{ balanceGhs: string; subscriber: ApiUser; page: Page }>({
   balanceGhs: ['100.00', { option: true }],
@@ -45,6 +39,16 @@ test('a new subscription lists its next dates', async ({ server, openApp }) => {
     'Sat13Feb',
     'Sat27Feb',
   ]);
+});
+
+test('subscribing from Home asks for the notification permission', async ({ server, openApp }) => {
+  const page = await openApp({ user: await server.createCustomer() });
+  await getButton(page, /^Set up a regular pickup/).click();
+  await getButton(page, 'Start subscription').click();
+
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('preview.permission.notifications')))
+    .toBe('granted');
 });
 
 test('retrying after a lost response creates one subscription', async ({ server, openApp }) => {

@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { ApiUser } from '../support/ApiUser';
-import {
-  arrangeBooking,
-  expectMarkerAt,
-  getVisibleText,
-  openTracking,
-  TOWING_REQUEST,
-} from '../support/bookings';
+import { arrangeBooking, expectMarkerAt, openTracking, TOWING_REQUEST } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/locators';
 import type { TestServer } from '../support/TestServer';
 
 const FAR = { lat: 5.5655, lng: -0.187 };

@@ -1,7 +1,8 @@
-import { expectHeading, expectText, getButton, getField, openFromDrawer } from '../support/account';
+import { openFromDrawer } from '../support/account';
 import { arrangeBooking } from '../support/bookings';
-import { getRadio, openTopUp, saveCard } from '../support/checkout';
+import { openTopUp, saveCard } from '../support/checkout';
 import { expect, test } from '../support/fixtures';
+import { expectHeading, expectText, getButton, getField, getRadio } from '../support/locators';
 
 test('scenario 6: amounts are read as people type them', async ({ server, openApp }) => {
   const customer = await server.createCustomer({ balanceGhs: '0' });

@@ -1,15 +1,7 @@
-import {
-  expectHeading,
-  expectText,
-  fillFields,
-  fillSignUp,
-  getButton,
-  signUp,
-  submitSignIn,
-  takeHousePhoto,
-} from '../support/account';
+import { fillSignUp, signUp, submitSignIn, takeHousePhoto } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { expectHeading, expectText, fillFields, getButton } from '../support/locators';
 
 test('Welcome and Sign-up', async ({ openApp }) => {
   const page = await openApp();

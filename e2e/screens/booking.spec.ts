@@ -1,4 +1,4 @@
-import { expectText, getButton, getField, takeHousePhoto } from '../support/account';
+import { takeHousePhoto } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import {
   addPromoCode,
@@ -7,7 +7,6 @@ import {
   continueToCheckout,
   fillSchedule,
   getConfirmButton,
-  getRadio,
   openCheckout,
   openServiceForm,
   pickLocation,
@@ -16,6 +15,7 @@ import {
 } from '../support/checkout';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
+import { expectText, getButton, getField, getRadio } from '../support/locators';
 
 test.slow();
 

@@ -2,7 +2,6 @@ import type { Schemas } from '@soako/mobile/src/api/types';
 import {
   arrangeBooking,
   getBookingRows,
-  getVisibleText,
   openBookings,
   openPastBooking,
   TOWING_REQUEST,
@@ -10,6 +9,7 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
+import { getVisibleText } from '../support/locators';
 
 const PAST_REQUESTS: Partial<Schemas['CheckoutRequest']>[] = [
   { service: 'sewage', details: { tankSize: 'medium' } },

@@ -1,10 +1,11 @@
-import { expectText, takeHousePhoto } from '../support/account';
+import { takeHousePhoto } from '../support/account';
 import { arrangeBooking, openTracking } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { getComposer, insertMessages, openChat, typeAndSend } from '../support/chat';
-import { DRIVER_PHONE, pressButton } from '../support/driver';
+import { DRIVER_PHONE } from '../support/driver';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
+import { expectText, getButton } from '../support/locators';
 
 test('a conversation', async ({ server, openApp }) => {
   const { customer, driver, booking } = await arrangeBooking(server, { status: 'en_route' });
@@ -15,7 +16,7 @@ test('a conversation', async ({ server, openApp }) => {
   ]);
   const page = await openApp({ user: customer });
   await openChat(page, 'customer');
-  await pressButton(page, 'Add a photo');
+  await getButton(page, 'Add a photo').click();
   await captureScreen(page, 'chat-thread-photo-sources');
   await takeHousePhoto(page);
   await expect(page.getByRole('button', { name: 'Photo you sent' })).toBeVisible();
@@ -37,7 +38,7 @@ test('loading and error', async ({ server, openApp }) => {
   const page = await openApp({ user: customer });
   await captureLoadStates(page, 'chat-thread', `/bookings/${booking.id}/messages`, async () => {
     await openTracking(page);
-    await pressButton(page, /^Chat/);
+    await getButton(page, /^Chat/).click();
   });
 });
 
@@ -65,9 +66,9 @@ test('an empty chat that closes', async ({ server, openApp }) => {
   await server.advanceClock({ hours: 25 });
   await page.reload();
   await page.getByRole('tab', { name: 'Earnings' }).click();
-  await pressButton(page, /Job history/);
-  await pressButton(page, /Small rubbish pickup/);
-  await pressButton(page, /^Chat/);
+  await getButton(page, /Job history/).click();
+  await getButton(page, /Small rubbish pickup/).click();
+  await getButton(page, /^Chat/).click();
   await expect(page.getByText('Bag 120 is outside')).toBeInViewport();
   await captureScreen(page, 'chat-thread-read-only');
 });

@@ -1,10 +1,11 @@
-import { expectText, takeHousePhoto } from '../support/account';
+import { takeHousePhoto } from '../support/account';
 import { arrangeBooking, TOWING_REQUEST } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { insertMessages } from '../support/chat';
-import { DRIVER_PHONE, openJob, pressButton } from '../support/driver';
+import { DRIVER_PHONE, openJob } from '../support/driver';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
+import { expectText, getButton } from '../support/locators';
 
 const LONG_NAME = 'Nana Akosua Ɔsɛi O’Brien-Kwakyɛ Boatemaa';
 
@@ -21,14 +22,14 @@ test('before the first job', async ({ server, openApp }) => {
   await captureScreen(page, 'driver-home-off-duty');
   await page.getByRole('switch', { name: 'Online' }).click();
   await captureScreen(page, 'driver-home-location-explanation');
-  await pressButton(page, 'Continue');
+  await getButton(page, 'Continue').click();
   await expectText(page, 'Waiting for offers');
   await captureScreen(page, 'driver-home-empty');
 
   await page.getByRole('tab', { name: 'Earnings' }).click();
   await expectText(page, 'This week');
   await captureScreen(page, 'driver-earnings-empty');
-  await pressButton(page, /Job history/);
+  await getButton(page, /Job history/).click();
   await expectText(page, 'No finished jobs yet');
   await captureScreen(page, 'driver-history-empty');
 });
@@ -40,7 +41,7 @@ test('permissions blocked', async ({ server, openApp }) => {
   });
   await expectText(page, 'Your location is off');
   await captureScreen(page, 'driver-home-permissions-denied');
-  await pressButton(page, 'Turn on');
+  await getButton(page, 'Turn on').click();
   await captureScreen(page, 'driver-home-location-blocked');
 });
 
@@ -53,7 +54,7 @@ test('loading and errors', async ({ server, openApp }) => {
   );
   await captureLoadStates(page, 'driver-history', '/bookings', async () => {
     await page.getByRole('tab', { name: 'Earnings' }).click();
-    await pressButton(page, /Job history/);
+    await getButton(page, /Job history/).click();
   });
 });
 
@@ -82,36 +83,36 @@ test('a job from offer to completion', async ({ server, openApp }) => {
   await openJob(page);
   await expectText(page, / min · /);
   await captureScreen(page, 'driver-job-offer');
-  await pressButton(page, 'Accept');
-  await pressButton(page, 'En route');
+  await getButton(page, 'Accept').click();
+  await getButton(page, 'En route').click();
   await expect(page.getByRole('img', { name: 'Driver’s position' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Arrived', exact: true })).toBeEnabled();
   await captureScreen(page, 'driver-job-en-route');
 
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await page.getByRole('switch', { name: 'Online' }).click();
   await captureScreen(page, 'driver-home-go-offline');
-  await pressButton(page, 'Stay online');
-  await pressButton(page, /Home debris/);
+  await getButton(page, 'Stay online').click();
+  await getButton(page, /Home debris/).click();
   await expectText(page, 'You can start this job 2 hours before its time.');
   await captureScreen(page, 'driver-job-too-early');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
   await openJob(page);
   await page.context().setOffline(true);
-  await pressButton(page, 'Arrived');
+  await getButton(page, 'Arrived').click();
   await expectText(page, 'Not sent yet');
   await expect(page.getByRole('button', { name: 'Started', exact: true })).toBeEnabled();
   await captureScreen(page, 'driver-job-unsent');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await captureScreen(page, 'driver-home-offline');
   await page.context().setOffline(false);
   await openJob(page);
-  await pressButton(page, 'Started');
-  await pressButton(page, 'Completed');
+  await getButton(page, 'Started').click();
+  await getButton(page, 'Completed').click();
   await takeHousePhoto(page);
   await captureScreen(page, 'driver-job-complete-photo');
-  await pressButton(page, 'Complete job');
+  await getButton(page, 'Complete job').click();
   await expect(page.getByRole('button', { name: 'Proof photo', exact: true })).toBeVisible();
   await captureScreen(page, 'driver-job-completed');
 });
@@ -130,18 +131,18 @@ test('a cash tow that is abandoned', async ({ server, openApp }) => {
   await openJob(page);
   await expectText(page, / min · /);
   await captureScreen(page, 'driver-job-towing');
-  await pressButton(page, 'Details');
+  await getButton(page, 'Details').click();
   await captureScreen(page, 'driver-job-details');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Completed');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Completed').click();
   await captureScreen(page, 'driver-job-complete-cash');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'I can’t complete this job');
-  await pressButton(page, 'End job');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'I can’t complete this job').click();
+  await getButton(page, 'End job').click();
   await expectText(page, 'Choose a reason');
   await captureScreen(page, 'driver-job-abandon-invalid');
   await page.getByRole('radio', { name: 'Road is blocked' }).click();
-  await pressButton(page, 'End job');
+  await getButton(page, 'End job').click();
   await expectText(page, 'You ended this job.');
   await captureScreen(page, 'driver-job-failed');
 });
@@ -189,11 +190,11 @@ test('a week of earnings', async ({ server, openApp }) => {
   await page.getByRole('tab', { name: 'Earnings' }).click();
   await expectText(page, '8 jobs');
   await captureScreen(page, 'driver-earnings-week');
-  await pressButton(page, /Job history/);
+  await getButton(page, /Job history/).click();
   await expectText(page, 'Yesterday');
   await captureScreen(page, 'driver-history-list');
   await page.context().setOffline(true);
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await expectText(page, 'Last updated');
   await captureScreen(page, 'driver-earnings-offline');
 });

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
-import { arrangeBooking, getVisibleText, openTracking } from '../support/bookings';
+import { arrangeBooking, openTracking } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { arrangeCustomer, getConfirmButton, openServiceForm } from '../support/checkout';
-import { DRIVER_PHONE, openJob, pressButton } from '../support/driver';
+import { DRIVER_PHONE, openJob } from '../support/driver';
 import { expect, test } from '../support/fixtures';
+import { getButton, getVisibleText } from '../support/locators';
 import { doubleTextSize } from '../support/textSize';
 
 test.slow();
@@ -21,9 +22,9 @@ test('a booking at 200% text size', async ({ server, openApp }) => {
   await captureLargeText(page, 'home', 'Set up a regular pickup');
   await openServiceForm(page);
   await captureLargeText(page, 'service-form', 'Price');
-  await pressButton(page, 'Choose a driver');
+  await getButton(page, 'Choose a driver').click();
   await captureLargeText(page, 'drivers', 'Continue with Kwame');
-  await pressButton(page, 'Continue with Kwame');
+  await getButton(page, 'Continue with Kwame').click();
   await expect(getConfirmButton(page)).toBeEnabled();
   await captureLargeText(page, 'checkout', 'Total');
 });
@@ -49,7 +50,7 @@ test('driver mode at 200% text size', async ({ server, openApp }) => {
   const { driver } = await arrangeBooking(server);
   const page = await openApp({ user: driver, ...DRIVER_PHONE });
   await captureLargeText(page, 'driver-home', 'New offer');
-  await pressButton(page, 'Accept');
+  await getButton(page, 'Accept').click();
   await expect(getVisibleText(page, 'Accepted')).toBeVisible();
   await page.reload();
   await page.getByRole('tab', { name: 'Earnings' }).click();

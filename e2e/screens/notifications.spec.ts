@@ -1,8 +1,9 @@
-import { expectText, openFromDrawer } from '../support/account';
+import { openFromDrawer } from '../support/account';
 import { arrangeBooking } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
+import { expectText } from '../support/locators';
 
 test('a full inbox', async ({ server, openApp }) => {
   const { customer, driver } = await arrangeBooking(server, { status: 'completed' });

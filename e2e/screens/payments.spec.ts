@@ -1,14 +1,13 @@
-import { expectHeading, expectText, getButton } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import {
   arrangeCustomer,
   GATEWAY_NUMBERS,
   getConfirmButton,
-  getRadio,
   openCheckout,
   payByMobileMoney,
 } from '../support/checkout';
 import { test } from '../support/fixtures';
+import { expectHeading, expectText, getButton, getRadio } from '../support/locators';
 
 test.slow();
 

@@ -1,13 +1,8 @@
-import {
-  createSubscription,
-  expectHeading,
-  expectText,
-  getButton,
-  openFromDrawer,
-} from '../support/account';
+import { createSubscription, openFromDrawer } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
+import { expectHeading, expectText, getButton } from '../support/locators';
 
 test('Saved places', async ({ server, openApp }) => {
   const user = await server.signUpUser();

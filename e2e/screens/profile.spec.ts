@@ -1,14 +1,8 @@
-import {
-  expectHeading,
-  expectText,
-  fillFields,
-  getButton,
-  openFromDrawer,
-  openFromProfile,
-} from '../support/account';
+import { openFromDrawer, openFromProfile } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
+import { expectHeading, expectText, fillFields, getButton } from '../support/locators';
 
 const LONG_NAME = "Nana Ɔsɛi Kwabena O'Brien-Kwakyɛ Agyemang-Prempeh";
 

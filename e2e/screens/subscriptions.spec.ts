@@ -1,13 +1,7 @@
-import {
-  AFTER_GENERATION,
-  createSubscription,
-  expectHeading,
-  expectText,
-  getButton,
-  openFromDrawer,
-} from '../support/account';
+import { AFTER_GENERATION, createSubscription, openFromDrawer } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { expectHeading, expectText, getButton } from '../support/locators';
 
 test('a first subscription', async ({ server, openApp }) => {
   const page = await openApp({ user: await server.signUpUser() });

@@ -1,7 +1,8 @@
-import { arrangeBooking, getVisibleText, openTracking, TOWING_REQUEST } from '../support/bookings';
+import { arrangeBooking, openTracking, TOWING_REQUEST } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
+import { getVisibleText } from '../support/locators';
 
 test('tracking from the offer to the rating', async ({ server, openApp }) => {
   test.slow();

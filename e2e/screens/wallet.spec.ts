@@ -1,9 +1,10 @@
-import { expectHeading, expectText, getButton, getField, openFromDrawer } from '../support/account';
+import { openFromDrawer } from '../support/account';
 import { arrangeBooking } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
-import { getRadio, saveCard } from '../support/checkout';
+import { saveCard } from '../support/checkout';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
+import { expectHeading, expectText, getButton, getField, getRadio } from '../support/locators';
 
 test.slow();
 

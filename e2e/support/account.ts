@@ -1,31 +1,11 @@
 import type { Schemas } from '@soako/mobile/src/api/types';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { ApiUser } from './ApiUser';
+import { fillFields, getButton, getField } from './locators';
 import { PASSWORD, type TestServer } from './TestServer';
 
 /** 23 hours before the first Thursday pickup. */
 export const AFTER_GENERATION = new Date('2027-01-13T08:00:00Z');
-
-export function getButton(scope: Page | Locator, name: string) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name: new RegExp(`^${name}`) });
-}
-
-export async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
-  for (const [label, value] of Object.entries(valuesByLabel))
-    await getField(page, label).fill(value);
-}
-
-export function expectText(page: Page, text: string | RegExp) {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
-export function expectHeading(page: Page, name: string | RegExp) {
-  return expect(page.getByRole('heading', { name })).toBeVisible();
-}
 
 /** From Welcome. Leaves the location unset and the form unsent. */
 export async function fillSignUp(page: Page, overrides: Record<string, string> = {}) {

@@ -68,16 +68,6 @@ export async function openPastBooking(page: Page, statusLabel = 'Completed') {
   await expect(page.getByRole('heading', { name: 'Timeline' })).toBeVisible();
 }
 
-/** Screens beneath the current one stay in the page, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).last();
-}
-
-/** The offline cache is written up to a second after the data arrives. */
-export async function waitUntilCached(page: Page, text: string) {
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('queryCache'))).toContain(text);
-}
-
 export async function expectMarkerAt(page: Page, { lat, lng }: Schemas['Position']) {
   await expect(page.getByRole('img', { name: 'Driver’s position' })).toHaveAttribute(
     'data-coordinates',

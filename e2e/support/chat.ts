@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { ApiUser } from './ApiUser';
 import { openTracking } from './bookings';
-import { openJob, pressButton } from './driver';
+import { openJob } from './driver';
+import { getButton } from './locators';
 import type { TestServer } from './TestServer';
 
 export function getComposer(page: Page) {
@@ -16,13 +17,13 @@ export function getThread(page: Page) {
 /** From the home screen of either role. */
 export async function openChat(page: Page, role: 'customer' | 'driver') {
   await (role === 'customer' ? openTracking(page) : openJob(page));
-  await pressButton(page, /^Chat/);
+  await getButton(page, /^Chat/).click();
   await expect(getComposer(page)).toBeVisible();
 }
 
 export async function typeAndSend(page: Page, text: string) {
   await getComposer(page).fill(text);
-  await pressButton(page, 'Send');
+  await getButton(page, 'Send').click();
 }
 
 /** Stores messages as if they had been sent before the app was opened. */

@@ -1,7 +1,8 @@
 import type { Schemas } from '@soako/mobile/src/api/types';
 import { expect, type Page } from '@playwright/test';
-import { chooseAddress, expectHeading, getButton, getField } from './account';
+import { chooseAddress } from './account';
 import type { ApiUser } from './ApiUser';
+import { expectHeading, getButton, getField, getRadio } from './locators';
 import type { TestServer } from './TestServer';
 
 /** Numbers whose last digits choose the dev gateway's response. */
@@ -30,10 +31,6 @@ export function addPromoCode(server: TestServer, code: string, validTo = '2100-0
 export async function listCurrentBookings(customer: ApiUser) {
   return (await customer.sendRequest<Schemas['BookingPage']>('GET', '/bookings?scope=current'))
     .items;
-}
-
-export function getRadio(page: Page, name: string) {
-  return page.getByRole('radio', { name: new RegExp(`^${name}`) });
 }
 
 export function getConfirmButton(page: Page) {

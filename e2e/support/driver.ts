@@ -7,20 +7,8 @@ export const DRIVER_PHONE = {
   geolocation: { latitude: 5.5655, longitude: -0.187 },
 };
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** From Driver Home. */
 export async function openJob(page: Page) {
   await page.getByRole('button', { name: /GH₵/ }).first().click();
   await expect(page.getByRole('button', { name: 'Navigate' })).toBeVisible();
-}
-
-/** What the preview recorded in place of a phone's action. */
-export function readDeviceLog(page: Page, name: 'alerts' | 'urls' | 'directions') {
-  return page.evaluate(
-    (key) => JSON.parse(localStorage.getItem(key) ?? '[]'),
-    `preview.log.${name}`,
-  );
 }

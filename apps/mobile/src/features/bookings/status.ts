@@ -55,3 +55,12 @@ export function getBookingTime(booking: Schemas['Booking']): string {
 export function getStatusTime(booking: Schemas['Booking']): string {
   return booking.statusHistory.at(-1)?.at ?? booking.createdAt;
 }
+
+/** The live booking first, then the earliest. */
+export function sortByUrgency(bookings: Schemas['Booking'][]): Schemas['Booking'][] {
+  return [...bookings].sort(
+    (a, b) =>
+      Number(isLive(b.status)) - Number(isLive(a.status)) ||
+      Date.parse(getBookingTime(a)) - Date.parse(getBookingTime(b)),
+  );
+}

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../api/types';
+import { getAreaName } from '../../lib/address';
 import { formatDateTime, formatDay, formatTime } from '../../lib/dates';
 import { formatDistance } from '../../lib/distance';
 import { debrisSizes, describeBooking } from '../services';
@@ -12,11 +13,6 @@ function formatStartTime({ scheduledFor }: Booking): string {
     : formatDateTime(scheduledFor);
 }
 
-/** The last part of the address. */
-function getArea({ location }: Booking): string | undefined {
-  return location.addressText.split(',').at(-1)?.trim();
-}
-
 function joinParts(parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
@@ -25,7 +21,7 @@ function joinParts(parts: (string | false | undefined)[]): string {
 export function summarizeOffer(offer: Booking): string {
   const meters = offer.driverDistanceMeters;
   return joinParts([
-    getArea(offer),
+    getAreaName(offer.location.addressText),
     meters !== undefined && formatDistance(meters),
     formatStartTime(offer),
   ]);
@@ -35,7 +31,7 @@ export function summarizeOffer(offer: Booking): string {
 export function summarizeJob(job: Booking): string {
   const { unreadMessageCount } = job;
   return joinParts([
-    getArea(job),
+    getAreaName(job.location.addressText),
     formatStartTime(job),
     unreadMessageCount > 0 && `${unreadMessageCount} unread`,
   ]);

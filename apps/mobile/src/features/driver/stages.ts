@@ -2,7 +2,7 @@ import type { Schemas } from '../../api/types';
 import { errorMessages } from '../../api/errorMessages';
 import { parsePesewas } from '../../lib/money';
 import type { Coordinates } from '../../lib/geo';
-import { getBookingTime, isEnded, isLive, JOB_STATUSES } from '../bookings';
+import { isEnded, isLive, JOB_STATUSES } from '../bookings';
 
 type Booking = Schemas['Booking'];
 type Status = Schemas['BookingStatus'];
@@ -47,15 +47,6 @@ export function getStartError(job: Booking, jobs: Booking[], now: number): strin
   return jobs.some((other) => other.id !== job.id && isLive(other.status))
     ? errorMessages.driver_busy
     : undefined;
-}
-
-/** The job under way first, then the earliest. */
-export function sortJobs(jobs: Booking[]): Booking[] {
-  return [...jobs].sort(
-    (a, b) =>
-      Number(isLive(b.status)) - Number(isLive(a.status)) ||
-      Date.parse(getBookingTime(a)) - Date.parse(getBookingTime(b)),
-  );
 }
 
 export function isCashJob(job: Booking): boolean {

@@ -3,9 +3,10 @@ import { useCallback } from 'react';
 import { useBookingQuery, useBookingsQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
 import { useUser } from '../../stores/session';
+import { sortByUrgency } from '../bookings';
 import { jobsQueryOptions } from './queries';
 import { useStageQueue } from './stageQueue';
-import { applyStageChanges, sortJobs } from './stages';
+import { applyStageChanges } from './stages';
 
 type Booking = Schemas['Booking'];
 
@@ -15,7 +16,7 @@ export function useJobsQuery(): UseQueryResult<Booking[]> {
   const changes = useStageQueue((state) => state.changes);
   const select = useCallback(
     (jobs: Booking[]) =>
-      sortJobs(
+      sortByUrgency(
         // A driver may still have bookings from their time as a customer.
         jobs.filter((job) => job.driverId === userId).map((job) => applyStageChanges(job, changes)),
       ),

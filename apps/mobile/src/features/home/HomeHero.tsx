@@ -16,8 +16,8 @@ import {
   Vehicle,
 } from '../../ui';
 import { startBooking } from '../booking/startBooking';
+import { sortByUrgency } from '../bookings';
 import { ActiveBookingHero } from './ActiveBookingHero';
-import { findFeaturedBooking } from './featuredBooking';
 
 function InvitationHero(): ReactElement {
   return (
@@ -51,7 +51,7 @@ export function HomeHero(): ReactElement {
     );
   if (!bookings && error) return <ErrorBanner error={error} onRetry={() => void refetch()} />;
 
-  const featuredBooking = bookings && findFeaturedBooking(bookings);
+  const featuredBooking = bookings && sortByUrgency(bookings)[0];
   if (!featuredBooking) return <InvitationHero />;
   return (
     <Column gap="none">

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { usePlacesQuery, useWalletQuery } from '../../api/queries';
 import { queryClient } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
+import { getAreaName } from '../../lib/address';
 import { formatAmount } from '../../lib/money';
 import { getFirstName } from '../../lib/names';
 import { openTab } from '../../navigation/routes';
@@ -12,9 +13,9 @@ import { HomeHero } from './HomeHero';
 import { ServiceGrid } from './ServiceGrid';
 import { BookAgainShortcut, SubscriptionShortcut } from './Shortcuts';
 
-/** "Home · Osu": an address ends with its area, and the whole of it does not fit beside the wallet. */
+/** "Home · Osu": the whole address does not fit beside the wallet. */
 function describePlace({ label, addressText }: Schemas['Place']): string {
-  return `${label} · ${addressText.split(', ').at(-1)}`;
+  return `${label} · ${getAreaName(addressText)}`;
 }
 
 function WalletChip(): ReactElement {

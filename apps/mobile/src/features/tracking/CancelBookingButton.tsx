@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { sendJson } from '../../api/client';
-import { queryClient } from '../../api/queryClient';
+import { invalidateKeys, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { formatAmount } from '../../lib/money';
@@ -20,8 +20,7 @@ export function CancelBookingButton({ booking }: { booking: Schemas['Booking'] }
       setIsConfirming(false);
     },
     onSettled: () => {
-      for (const queryKey of [queryKeys.bookings, queryKeys.wallet])
-        void queryClient.invalidateQueries({ queryKey });
+      void invalidateKeys(queryKeys.bookings, queryKeys.wallet);
     },
   });
 

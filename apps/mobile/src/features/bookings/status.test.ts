@@ -1,15 +1,15 @@
 import { buildBooking } from '../../../test/builders';
-import { findFeaturedBooking } from './featuredBooking';
+import { sortByUrgency } from './status';
 
 const nextWeek = buildBooking({ id: 'next-week', scheduledFor: '2027-01-18T07:00:00Z' });
 const tomorrow = buildBooking({ id: 'tomorrow', scheduledFor: '2027-01-12T07:00:00Z' });
 
-test('the earliest booking is featured', () => {
-  expect(findFeaturedBooking([nextWeek, tomorrow])).toBe(tomorrow);
+test('the earliest booking comes first', () => {
+  expect(sortByUrgency([nextWeek, tomorrow])).toEqual([tomorrow, nextWeek]);
 });
 
-test('a live job is featured before an earlier booking', () => {
+test('a live job comes before an earlier booking', () => {
   const liveJob = buildBooking({ status: 'en_route', scheduledFor: '2027-01-12T08:00:00Z' });
 
-  expect(findFeaturedBooking([tomorrow, liveJob])).toBe(liveJob);
+  expect(sortByUrgency([nextWeek, tomorrow, liveJob])).toEqual([liveJob, tomorrow, nextWeek]);
 });
