@@ -49,7 +49,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={colors[labelColor]} />
       )}
-      <Text variant={isLink ? 'bodyStrong' : 'button'} color={labelColor} align="center">
+      <Text
+        variant={isLink ? 'bodyStrong' : 'button'}
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={1.7}
+      >
         {label}
       </Text>
     </Touchable>

@@ -31,7 +31,7 @@ export function StepProgress({ step, stepCount, labels }: StepProgressProps): Re
               variant={index === step - 1 ? 'label' : 'caption'}
               color={index === step - 1 ? 'accentText' : 'textSecondary'}
               align="center"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
               style={styles.label}
             >
               {labels[index]}
@@ -46,5 +46,5 @@ export function StepProgress({ step, stepCount, labels }: StepProgressProps): Re
 const styles = StyleSheet.create({
   segment: { height: 4, borderRadius: 2, backgroundColor: colors.track },
   filled: { backgroundColor: colors.accent },
-  label: { fontSize: 12, lineHeight: 16, letterSpacing: -0.3, marginHorizontal: -2 },
+  label: { fontSize: 12, lineHeight: 16, marginHorizontal: -2 },
 });

@@ -14,7 +14,6 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof textStyles, number>> = {
   figure: 1.3,
   title: 1.5,
   header: 1.7,
-  button: 1.7,
 };
 
 export function Text({

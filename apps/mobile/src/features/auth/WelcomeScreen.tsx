@@ -22,7 +22,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
               delivered
             </Text>
           </Text>
-          <Text color="textSecondary">
+          <Text color="textSecondary" maxFontSizeMultiplier={1.3}>
             Book a verified driver in a minute and follow them to your gate.
           </Text>
         </Column>

@@ -28,7 +28,7 @@ export function BookingRow({
 }: BookingRowProps): ReactElement {
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row>
+      <Row gap="sm">
         <VehicleTile kind={getVehicleKind(booking)} />
         <Column fill gap="xs">
           <Row gap="sm" justify="space-between" align="flex-start">

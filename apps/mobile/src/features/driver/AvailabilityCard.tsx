@@ -50,7 +50,11 @@ export function AvailabilityCard({ driver, hasLiveJob }: AvailabilityCardProps):
         <Row style={styles.switchRow}>
           <Column fill gap="none">
             <Text variant="header">{isAvailable ? 'You’re online' : 'You’re offline'}</Text>
-            <Text variant="caption" color={hasConnection ? 'textSecondary' : 'warning'}>
+            <Text
+              variant="caption"
+              color={hasConnection ? 'textSecondary' : 'warning'}
+              maxFontSizeMultiplier={1.3}
+            >
               {getHint(isAvailable, hasConnection)}
             </Text>
           </Column>

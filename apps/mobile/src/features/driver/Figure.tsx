@@ -10,7 +10,12 @@ interface FigureProps {
 export function Figure({ label, value, isPrimary }: FigureProps): ReactElement {
   return (
     <Column accessible gap="xs" style={isPrimary && { flexGrow: 1 }}>
-      <Text variant="label" color="textSecondary" style={{ textTransform: 'uppercase' }}>
+      <Text
+        variant="label"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.3}
+        style={{ textTransform: 'uppercase' }}
+      >
         {label}
       </Text>
       <Text variant="title" color={isPrimary ? 'accentText' : 'text'}>

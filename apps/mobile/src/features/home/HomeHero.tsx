@@ -25,11 +25,11 @@ function InvitationHero(): ReactElement {
       <Row gap="sm">
         <Column fill gap="xs">
           <Text variant="title">Bins full?</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
             A verified driver collects from your gate.
           </Text>
           <Row gap="xs">
-            <Text variant="bodyStrong" color="accentText">
+            <Text variant="bodyStrong" color="accentText" maxFontSizeMultiplier={1.3}>
               Book a pickup
             </Text>
             <Icon name="arrow-forward" size={16} color={colors.accentText} />

@@ -50,15 +50,15 @@ export function VehicleTile({ kind }: { kind: VehicleKind }): ReactElement {
   return (
     <View
       style={{
-        width: 52,
-        height: 52,
+        width: 48,
+        height: 48,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radii.control,
         backgroundColor: getTintFill(vehicleTints[kind]),
       }}
     >
-      <Vehicle kind={kind} width={46} />
+      <Vehicle kind={kind} width={42} />
     </View>
   );
 }
