@@ -1,6 +1,7 @@
-import { chooseAddress, createSubscription, listPlaces, openFromDrawer } from '../support/account';
+import { chooseAddress, listPlaces, openFromDrawer } from '../support/account';
 import { expect, test } from '../support/fixtures';
 import { expectHeading, expectText, fillFields, getButton, getField } from '../support/locators';
+import { createSubscription } from '../support/subscriptions';
 
 test('a place found by search is added to the list', async ({ server, openApp }) => {
   const page = await openApp({ user: await server.createCustomer() });

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
-import { AFTER_GENERATION, createSubscription, openFromDrawer } from '../support/account';
+import { openFromDrawer } from '../support/account';
 import { expect, test as base } from '../support/fixtures';
 import type { ApiUser } from '../support/ApiUser';
 import { expectHeading, expectText, getButton } from '../support/locators';
+import { AFTER_GENERATION, createSubscription } from '../support/subscriptions';
 
 const test = base.extend<{ balanceGhs: string; subscriber: ApiUser; page: Page }>({
   balanceGhs: ['100.00', { option: true }],

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { ApiUser } from '../support/ApiUser';
 import { arrangeBooking, expectMarkerAt, openTracking, TOWING_REQUEST } from '../support/bookings';
+import { DRIVER_PHONE, openJob } from '../support/driver';
 import { expect, test } from '../support/fixtures';
-import { getVisibleText } from '../support/locators';
+import { getButton, getVisibleText } from '../support/locators';
 import type { TestServer } from '../support/TestServer';
 
 const FAR = { lat: 5.5655, lng: -0.187 };
@@ -26,20 +27,24 @@ test('acceptance 6: the marker moves and the customer gets exactly one nearby pu
   server,
   openApp,
 }) => {
-  const { customer, driver, booking } = await arrangeBooking(server, { status: 'assigned' });
+  const { customer, driver } = await arrangeBooking(server, { status: 'assigned' });
   const page = await openApp({ user: customer });
   await openTracking(page);
 
-  await driver.advanceBooking(booking.id, 'en_route');
+  const driverPage = await openApp({ user: driver, ...DRIVER_PHONE });
+  await openJob(driverPage);
+
+  await getButton(driverPage, 'En route').click();
   await expectMarkerAt(page, FAR);
   for (const position of [WITHIN_500_M, AT_THE_GATE]) {
+    await driverPage.context().setGeolocation({ latitude: position.lat, longitude: position.lng });
     await server.advanceClock({ seconds: 10 });
-    await driver.reportPosition(position);
+    await driverPage.clock.fastForward(10_000);
     await expectMarkerAt(page, position);
   }
 
   // Pushes are sent in order, so none about being nearby can follow the one about arrival.
-  await driver.advanceBooking(booking.id, 'arrived');
+  await getButton(driverPage, 'Arrived').click();
   await expect
     .poll(() => listPushedTypes(server, customer))
     .toEqual(['driver_assigned', 'driver_nearby', 'driver_arrived']);

@@ -1,8 +1,9 @@
-import { createSubscription, openFromDrawer } from '../support/account';
+import { openFromDrawer } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { captureLoadStates } from '../support/loadStates';
 import { expectHeading, expectText, getButton } from '../support/locators';
+import { createSubscription } from '../support/subscriptions';
 
 test('Saved places', async ({ server, openApp }) => {
   const user = await server.signUpUser();

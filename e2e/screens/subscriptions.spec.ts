@@ -1,7 +1,8 @@
-import { AFTER_GENERATION, createSubscription, openFromDrawer } from '../support/account';
+import { openFromDrawer } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { expectHeading, expectText, getButton } from '../support/locators';
+import { AFTER_GENERATION, createSubscription } from '../support/subscriptions';
 
 test('a first subscription', async ({ server, openApp }) => {
   const page = await openApp({ user: await server.signUpUser() });

@@ -4,9 +4,6 @@ import type { ApiUser } from './ApiUser';
 import { fillFields, getButton, getField } from './locators';
 import { PASSWORD, type TestServer } from './TestServer';
 
-/** 23 hours before the first Thursday pickup. */
-export const AFTER_GENERATION = new Date('2027-01-13T08:00:00Z');
-
 /** From Welcome. Leaves the location unset and the form unsent. */
 export async function fillSignUp(page: Page, overrides: Record<string, string> = {}) {
   await getButton(page, 'Create account').click();
@@ -71,19 +68,4 @@ export async function readResetCode(server: TestServer, email: string) {
 
 export async function listPlaces(user: ApiUser) {
   return (await user.sendRequest<Schemas['PlacePage']>('GET', '/places')).items;
-}
-
-/** A small pickup at the default place every Thursday at 07:00, unless overridden. */
-export async function createSubscription(
-  user: ApiUser,
-  overrides: Partial<Schemas['SubscriptionInput']> = {},
-) {
-  const [place] = await listPlaces(user);
-  return user.sendRequest<Schemas['Subscription']>('POST', '/subscriptions', {
-    placeId: place.id,
-    size: 'small',
-    weekday: 4,
-    frequency: 'weekly',
-    ...overrides,
-  });
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildBooking } from '../../test/builders';
 import { buildPage, fakeApi } from '../../test/fakeApi';
 import { renderScreen, setOnline } from '../../test/render';
-import { useBookingsQuery } from '../api/queries';
+import { useBookingsQuery } from '../api/bookingQueries';
 import { PaginatedList } from './PaginatedList';
 import { Text } from './Text';
 

@@ -22,7 +22,8 @@ import { getVehicleKind } from '../services';
 import { useBookingPlan } from './bookingPlan';
 import { DriverOptionCard } from './DriverOptionCard';
 import { DRIVER_ORDERS, type DriverOrder } from './driverOrder';
-import { isScheduleError, useDriversQuery } from './queries';
+import { useDriversQuery } from './queries';
+import { isScheduleError } from './schedule';
 import { ScheduleSheet } from './ScheduleSheet';
 
 const AVATAR_COLORS = [colors.accentText, colors.info, colors.success, serviceTints.cargo];

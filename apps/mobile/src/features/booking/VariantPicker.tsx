@@ -3,7 +3,7 @@ import { usePricesQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
 import { formatAmount } from '../../lib/money';
 import { ListGroup, OptionCard, RadioRow, Row, SectionLabel } from '../../ui';
-import type { Variant } from '../services';
+import { findPriceRule, type Variant } from '../services';
 
 interface VariantPickerProps<Value extends string> {
   label: string;
@@ -28,9 +28,7 @@ export function VariantPicker<Value extends string>({
 }: VariantPickerProps<Value>): ReactElement {
   const rules = usePricesQuery().data;
   const options = (Object.keys(variants) as Value[]).map((value) => {
-    const rule = rules?.find(
-      (other) => other.service === service && other.variant === rulePrefix + value,
-    );
+    const rule = findPriceRule(rules, service, rulePrefix + value);
     return {
       value,
       price: rules && (rule ? formatAmount(rule.baseGhs) : 'Unavailable'),

@@ -1,5 +1,4 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { hasErrorCode } from '../../api/ApiError';
 import { sendJson } from '../../api/client';
 import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
@@ -31,8 +30,4 @@ export function useDriversQuery(plan: BookingPlan): UseQueryResult<Schemas['Driv
       : skipToken,
     refetchInterval: ({ state }) => (state.data?.length === 0 ? EMPTY_LIST_REFRESH_MS : false),
   });
-}
-
-export function isScheduleError(error: unknown): boolean {
-  return hasErrorCode(error, 'schedule_too_soon', 'schedule_too_far', 'schedule_outside_hours');
 }

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '../../api/ApiError';
 import { errorMessages } from '../../api/errorMessages';
 import { toAccraTime } from '../../lib/dates';
 
@@ -26,4 +27,8 @@ export function suggestScheduleTime(now: number): Date {
   let slot = toAccraTime(now).startOf('hour');
   while (getScheduleError(slot.toDate(), checkoutEndTime)) slot = slot.add(SLOT_MINUTES, 'minute');
   return slot.toDate();
+}
+
+export function isScheduleError(error: unknown): boolean {
+  return hasErrorCode(error, 'schedule_too_soon', 'schedule_too_far', 'schedule_outside_hours');
 }

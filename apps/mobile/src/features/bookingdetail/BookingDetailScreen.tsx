@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useBookingQuery } from '../../api/queries';
+import { useBookingQuery } from '../../api/bookingQueries';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useBookingQuery } from '../../api/queries';
+import { useBookingQuery } from '../../api/bookingQueries';
 import type { Schemas } from '../../api/types';
 import { Header, QueryState, Screen } from '../../ui';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBookingsQuery } from '../../api/queries';
+import { useBookingsQuery } from '../../api/bookingQueries';
 import type { Schemas } from '../../api/types';
 import { toAccraTime } from '../../lib/dates';
 import { openTab } from '../../navigation/routes';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '../../api/ApiError';
+import { useBookingQuery } from '../../api/bookingQueries';
 import { errorMessages } from '../../api/errorMessages';
-import { useBookingQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
 import { getFirstName } from '../../lib/names';
 import { useNow } from '../../lib/useNow';

@@ -19,7 +19,7 @@ import {
   SectionLabel,
 } from '../../ui';
 import { Figure } from './Figure';
-import { isCashJob } from './stages';
+import { isCashJob } from './job';
 
 interface CompleteJobSheetProps {
   job: Schemas['Booking'];

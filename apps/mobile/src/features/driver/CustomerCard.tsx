@@ -5,7 +5,7 @@ import { formatAmount } from '../../lib/money';
 import { callPhone, Card, Column, IconButton, Row, Text } from '../../ui';
 import { isEnded } from '../bookings';
 import { describeBooking } from '../services';
-import { isCashJob } from './stages';
+import { isCashJob } from './job';
 
 export function CustomerCard({ job }: { job: Schemas['Booking'] }): ReactElement {
   const navigation = useNavigation();

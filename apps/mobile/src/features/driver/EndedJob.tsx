@@ -6,9 +6,9 @@ import { Button, Column, Header, HeroCard, Screen, Text, useAnnouncement, Vehicl
 import { StatusBadge } from '../bookings';
 import { getVehicleKind, serviceLabels } from '../services';
 import { CustomerCard } from './CustomerCard';
+import { isCashJob } from './job';
 import { JobFacts } from './JobFacts';
 import { endReasonTexts } from './jobText';
-import { isCashJob } from './stages';
 import { UnsentChangesBanner } from './UnsentChangesBanner';
 
 function describeOutcome(job: Schemas['Booking']): string {

@@ -10,7 +10,7 @@ import {
   useLastUpdatedLabel,
 } from '../../ui';
 import { BookingRow, getBookingTime } from '../bookings';
-import { isCashJob } from './stages';
+import { isCashJob } from './job';
 import { usePastJobsQuery } from './useJobs';
 
 export function JobHistoryScreen({ navigation }: ScreenProps<'JobHistory'>): ReactElement {

@@ -4,8 +4,8 @@ import type { Schemas } from '../../api/types';
 import { formatAmount } from '../../lib/money';
 import { Column, Row, Text, Vehicle } from '../../ui';
 import { describeBooking, getVehicleKind } from '../services';
+import { isCashJob } from './job';
 import { summarizeOffer } from './jobText';
-import { isCashJob } from './stages';
 
 /** What a driver needs to decide on an offer. */
 export function OfferSummary({ offer }: { offer: Schemas['Booking'] }): ReactElement {

@@ -13,6 +13,7 @@ import {
 } from '../../ui';
 import { isLive, LiveRouteMap, statusLabels, StatusTimeline } from '../bookings';
 import { CustomerCard } from './CustomerCard';
+import { getDestination } from './job';
 import { JobAddress } from './JobAddress';
 import { JobDetailsRow } from './JobDetailsRow';
 import { LocationBanner } from './LocationBanner';
@@ -21,7 +22,7 @@ import { OfferCountdown } from './OfferCountdown';
 import { OfferSummary } from './OfferSummary';
 import { StageActions } from './StageActions';
 import { useStageQueue } from './stageQueue';
-import { getDestination, nextStages } from './stages';
+import { nextStages } from './stages';
 import { UnsentChangesBanner } from './UnsentChangesBanner';
 
 function openDirections(job: Schemas['Booking']): void {

@@ -1,7 +1,5 @@
 import type { Schemas } from '../../api/types';
 import { errorMessages } from '../../api/errorMessages';
-import { parsePesewas } from '../../lib/money';
-import type { Coordinates } from '../../lib/geo';
 import { isEnded, isLive, JOB_STATUSES } from '../bookings';
 
 type Booking = Schemas['Booking'];
@@ -47,15 +45,4 @@ export function getStartError(job: Booking, jobs: Booking[], now: number): strin
   return jobs.some((other) => other.id !== job.id && isLive(other.status))
     ? errorMessages.driver_busy
     : undefined;
-}
-
-export function isCashJob(job: Booking): boolean {
-  return job.payment.method === 'cash' && parsePesewas(job.totalGhs) > 0;
-}
-
-/** The drop point once a load is on board, otherwise the job's location. */
-export function getDestination({ status, location, dropLat, dropLng }: Booking): Coordinates {
-  return status === 'in_progress' && dropLat !== undefined && dropLng !== undefined
-    ? { lat: dropLat, lng: dropLng }
-    : { lat: location.lat, lng: location.lng };
 }

@@ -1,6 +1,6 @@
 import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useBookingQuery, useBookingsQuery } from '../../api/queries';
+import { useBookingQuery, useBookingsQuery } from '../../api/bookingQueries';
 import type { Schemas } from '../../api/types';
 import { useUser } from '../../stores/session';
 import { sortByUrgency } from '../bookings';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useBookingsQuery } from '../../api/queries';
+import { useBookingsQuery } from '../../api/bookingQueries';
 import { openTab } from '../../navigation/routes';
 import { useIsOnline } from '../../stores/connection';
 import { colors, radii } from '../../theme';

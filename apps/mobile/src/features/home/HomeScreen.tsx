@@ -9,9 +9,10 @@ import { openTab } from '../../navigation/routes';
 import { useUser } from '../../stores/session';
 import { Chip, Header, OfflineBanner, Screen, Text } from '../../ui';
 import { PendingPaymentBanner } from '../payments/PendingPaymentBanner';
+import { BookAgainShortcut } from './BookAgainShortcut';
 import { HomeHero } from './HomeHero';
 import { ServiceGrid } from './ServiceGrid';
-import { BookAgainShortcut, SubscriptionShortcut } from './Shortcuts';
+import { SubscriptionShortcut } from './SubscriptionShortcut';
 
 /** "Home · Osu": the whole address does not fit beside the wallet. */
 function describePlace({ label, addressText }: Schemas['Place']): string {

@@ -6,9 +6,9 @@ import { formatPhoneNumber } from '../../lib/phone';
 import { spacing } from '../../theme';
 import { Button, Column, ErrorBanner, Footnote, Text, useAnnouncement } from '../../ui';
 import { ApprovalHelp } from './ApprovalHelp';
+import { openCardPage } from './cardPage';
 import { CountdownRing } from './CountdownRing';
 import { OtpForm } from './OtpForm';
-import { openCardPage } from './paymentNavigation';
 
 function describeStep(payment: Schemas['Payment']): { title: string; message: string } {
   const amount = formatAmount(payment.amountGhs);

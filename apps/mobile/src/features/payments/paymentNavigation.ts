@@ -5,10 +5,9 @@ import { queryKeys } from '../../api/queryKeys';
 import type { Schemas } from '../../api/types';
 import { navigationRef } from '../../navigation/routes';
 import { activateDraft, discardDraft } from '../../stores/bookingDraft';
+import { openCardPage } from './cardPage';
 import type { PaymentRequest } from './paymentStore';
 import { cachePayment } from './queries';
-
-export const CARD_RETURN_URL = 'soako://card-payment';
 
 export function isCurrentRoute(...names: string[]): boolean {
   return names.includes(navigationRef.getCurrentRoute()?.name ?? '');
@@ -24,11 +23,6 @@ export function finishCheckout(service: Schemas['Service']): void {
   discardDraft(service);
   getAdapters().system.playHaptic('success');
   void queryClient.invalidateQueries({ queryKey: queryKeys.bookings });
-}
-
-export async function openCardPage(url: string): Promise<void> {
-  await getAdapters().system.openInAppBrowser(url, CARD_RETURN_URL);
-  await queryClient.invalidateQueries({ queryKey: queryKeys.payments });
 }
 
 export function showPaymentResult(

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { useBookingQuery } from '../../api/bookingQueries';
 import { useIsUploadingPhoto } from '../../api/media';
-import { useBookingQuery } from '../../api/queries';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsOnline } from '../../stores/connection';
 import {

@@ -13,12 +13,12 @@ import {
   Card,
   Column,
   DiscardGuard,
-  ErrorBanner,
   FormTextField,
   Header,
   OfflineBanner,
   Screen,
   showToast,
+  SubmitButton,
   Text,
   useFormSubmission,
 } from '../../ui';
@@ -50,12 +50,10 @@ function ReviewForm({ booking }: { booking: Schemas['Booking'] }): ReactElement 
       footer={
         <>
           <OfflineBanner message="You need a connection to send your rating." />
-          <ErrorBanner error={submission.error} />
-          <Button
+          <SubmitButton
             label={review ? 'Update rating' : 'Submit rating'}
             disabled={!isOnline}
-            loading={submission.isPending}
-            onPress={submission.submit}
+            submission={submission}
           />
         </>
       }

@@ -1,4 +1,5 @@
 export * from './describeBooking';
 export * from './DriverRating';
+export * from './priceRules';
 export * from './services';
 export * from './variants';

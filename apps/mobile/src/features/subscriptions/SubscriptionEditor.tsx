@@ -23,7 +23,7 @@ import {
 } from '../../ui';
 import { VariantPicker } from '../booking/VariantPicker';
 import { getPlaceIcon } from '../places/placeIcon';
-import { rubbishSizes } from '../services';
+import { findPriceRule, rubbishSizes } from '../services';
 import { getFirstPickupTime, isChargedAtOnce } from './schedule';
 import { ScheduleFields } from './ScheduleFields';
 import { useSubscriptionForm } from './useSubscriptionForm';
@@ -50,9 +50,7 @@ export function SubscriptionEditor({
   const form = useSubscriptionForm(subscription, defaultPlaceId, navigation.goBack);
   const { values, setValue, timeError } = form;
   const service = values.contactless ? 'contactless' : 'rubbish';
-  const rule = usePricesQuery().data?.find(
-    (other) => other.service === service && other.variant === values.size,
-  );
+  const rule = findPriceRule(usePricesQuery().data, service, values.size);
   const price = rule ? formatAmount(rule.baseGhs) : 'Its price';
   const firstPickupTime = getFirstPickupTime(values, now);
   const summary = subscription

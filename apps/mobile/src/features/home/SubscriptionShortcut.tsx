@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useBookingsQuery, useSubscriptionsQuery } from '../../api/queries';
+import { useSubscriptionsQuery } from '../../api/queries';
 import type { Schemas } from '../../api/types';
 import { formatDateTime } from '../../lib/dates';
 import { openDrawerScreen } from '../../navigation/routes';
-import { useIsOnline } from '../../stores/connection';
 import { colors } from '../../theme';
 import { ListGroup, ListRow } from '../../ui';
-import { bookAgain } from '../booking/startBooking';
-import { describeBooking } from '../services';
 import { listPickupTimes } from '../subscriptions/schedule';
 
 function describeNextPickup(subscription: Schemas['Subscription']): string {
@@ -46,24 +43,6 @@ export function SubscriptionShortcut(): ReactElement | null {
           onPress={() => navigation.navigate('SubscriptionForm')}
         />
       )}
-    </ListGroup>
-  );
-}
-
-export function BookAgainShortcut(): ReactElement | null {
-  const isOnline = useIsOnline();
-  const booking = useBookingsQuery('past').data?.find(({ status }) => status === 'completed');
-  if (!booking) return null;
-  const { label, addressText } = booking.location;
-  return (
-    <ListGroup>
-      <ListRow
-        icon="refresh"
-        title="Book again"
-        subtitle={`${describeBooking(booking)} · ${label ?? addressText}`}
-        disabled={!isOnline}
-        onPress={() => bookAgain(booking)}
-      />
     </ListGroup>
   );
 }
