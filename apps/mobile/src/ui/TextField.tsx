@@ -47,6 +47,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const fieldRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
+  const visibleHint = !error && hint ? hint : null;
   const characterCount = Array.from(props.value ?? '').length;
   return (
     <View ref={fieldRef} style={styles.field}>
@@ -90,19 +91,21 @@ export function TextField({
         {trailing}
       </View>
       <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      ) : null}
-      {characterLimit !== undefined && (
-        <Text
-          variant="caption"
-          align="right"
-          color={characterCount > characterLimit ? 'error' : 'textSecondary'}
-        >
-          {characterCount} / {characterLimit}
-        </Text>
+      {(visibleHint || characterLimit !== undefined) && (
+        <View style={styles.notes}>
+          <Text variant="caption" color="textSecondary">
+            {visibleHint}
+          </Text>
+          {characterLimit !== undefined && (
+            <Text
+              variant="caption"
+              style={styles.counter}
+              color={characterCount > characterLimit ? 'error' : 'textSecondary'}
+            >
+              {characterCount} / {characterLimit}
+            </Text>
+          )}
+        </View>
       )}
     </View>
   );
@@ -110,6 +113,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
+  notes: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  counter: { flexShrink: 0 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
