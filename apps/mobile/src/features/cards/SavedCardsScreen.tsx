@@ -30,7 +30,7 @@ export function SavedCardsScreen(): ReactElement {
       onRefresh={cardsQuery.refetch}
       footer={
         <>
-          <OfflineBanner message="You need a connection to change your cards." />
+          <OfflineBanner message="You need a connection to make changes." />
           {isUnavailable && <Banner message="Card payments are unavailable right now." />}
           <Button
             label="Top up with a new card"

@@ -35,7 +35,7 @@ export function SavedPlacesScreen(): ReactElement {
       footer={
         query.data && (
           <>
-            <OfflineBanner message="You need a connection to add or change a place." />
+            <OfflineBanner message="You need a connection to make changes." />
             <Button
               label="Add a place"
               icon="add"

@@ -66,7 +66,7 @@ export function NotificationSettingsScreen(): ReactElement {
         message="Anything you switch off still appears under Notifications."
       />
       <NotificationsOffBanner message="Notifications are off on this phone, so no alert reaches you." />
-      <OfflineBanner message="You need a connection to change these settings." />
+      <OfflineBanner message="You need a connection to make changes." />
       <ErrorBanner error={saveError} />
       <QueryState query={{ ...query, data: pendingSettings ?? query.data }}>
         {(settings) => (

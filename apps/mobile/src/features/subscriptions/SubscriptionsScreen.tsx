@@ -36,7 +36,7 @@ export function SubscriptionsScreen(): ReactElement {
       footer={
         query.data && (
           <>
-            <OfflineBanner message="You need a connection to change your subscriptions." />
+            <OfflineBanner message="You need a connection to make changes." />
             <Button
               label="New subscription"
               icon="add"
