@@ -186,7 +186,10 @@ test('Top rated books the best driver instead of the nearest', async ({ server, 
   expect(await listCurrentBookings(customer)).toMatchObject([{ driverId: bestDriver.id }]);
 });
 
-test('says so when the chosen driver goes offline before Confirm', async ({ server, openApp }) => {
+test('Confirm is refused with the reason once the chosen driver is offline', async ({
+  server,
+  openApp,
+}) => {
   const driver = await server.createDriver();
   const page = await openApp({ user: await server.createCustomer() });
   await openCheckout(page);

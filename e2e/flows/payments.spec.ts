@@ -30,10 +30,13 @@ test('an approved mobile money payment books, on the network that its number sug
   expect(rows).toEqual([{ network: 'telecel', status: 'succeeded' }]);
 });
 
-test('a declined payment gives its reason, and a retry after a restart keeps the draft', async ({
-  server,
-  openApp,
-}) => {
+test('a declined mobile money payment gives its reason', async ({ checkout }) => {
+  await payByMobileMoney(checkout.page, GATEWAY_NUMBERS.declines);
+
+  await expectText(checkout.page, 'The payment was declined');
+});
+
+test('retrying a declined payment after a restart keeps the draft', async ({ server, openApp }) => {
   const customer = await arrangeCustomer(server);
   const page = await openApp({ user: customer });
   await openServiceForm(page);

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { chooseAddress, listPlaces, openFromDrawer } from '../support/account';
 import { expect, test } from '../support/fixtures';
 import { expectHeading, expectText, fillFields, getButton, getField } from '../support/locators';
@@ -37,18 +38,36 @@ test('an invalid GhanaPostGPS address is refused under its field', async ({ serv
   await expect(page.getByText('Enter a GhanaPostGPS address like GA-059-3733.')).toBeInViewport();
 });
 
-test('leaving an edited place asks first', async ({ server, openApp }) => {
-  const page = await openApp({ user: await server.createCustomer() });
-  await openFromDrawer(page, 'Saved places');
-  await getButton(page, 'Edit Home').click();
-  await fillFields(page, { Landmark: 'Red gate' });
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
-  await expect(getField(page, 'Landmark')).toHaveValue('Red gate');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
+test.describe('leaving an edited place', () => {
+  async function leaveEditedPlace(page: Page) {
+    await openFromDrawer(page, 'Saved places');
+    await getButton(page, 'Edit Home').click();
+    await fillFields(page, { Landmark: 'Red gate' });
+    await getButton(page, 'Back').click();
+  }
 
-  await expect(page.getByRole('group', { name: 'Home' })).toContainText('Blue gate');
+  test('Keep editing keeps the typed text', async ({ server, openApp }) => {
+    const page = await openApp({ user: await server.createCustomer() });
+    await leaveEditedPlace(page);
+
+    await getButton(page, 'Keep editing').click();
+
+    await expect(getField(page, 'Landmark')).toHaveValue('Red gate');
+  });
+
+  test('Discard leaves the place unchanged, also after Keep editing', async ({
+    server,
+    openApp,
+  }) => {
+    const page = await openApp({ user: await server.createCustomer() });
+    await leaveEditedPlace(page);
+    await getButton(page, 'Keep editing').click();
+    await getButton(page, 'Back').click();
+
+    await getButton(page, 'Discard').click();
+
+    await expect(page.getByRole('group', { name: 'Home' })).toContainText('Blue gate');
+  });
 });
 
 test('another place becomes the default', async ({ server, openApp }) => {

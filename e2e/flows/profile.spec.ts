@@ -1,4 +1,5 @@
 import { openFromDrawer, openFromProfile } from '../support/account';
+import { readDeviceLog } from '../support/deviceStorage';
 import { expect, test } from '../support/fixtures';
 import { expectHeading, expectText, fillFields, getButton } from '../support/locators';
 import { PASSWORD } from '../support/TestServer';
@@ -48,9 +49,7 @@ test('Help calls the support number that the operator configured', async ({ serv
   await openFromDrawer(page, 'Help');
   await page.getByRole('button', { name: 'Call support' }).click();
 
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('preview.log.urls')))
-    .toContain('tel:+233302000000');
+  await expect.poll(() => readDeviceLog(page, 'urls')).toContain('tel:+233302000000');
 });
 
 test('scenario 17: deletion during an en_route job is refused with the reason, and removes nothing', async ({
@@ -75,15 +74,23 @@ test('scenario 17: deletion during an en_route job is refused with the reason, a
   });
 });
 
-test('deletion shows the remaining balance, then erases the account', async ({
+test('Delete account shows the remaining balance and its claim reference', async ({
   server,
   openApp,
 }) => {
+  const page = await openApp({ user: await server.createCustomer({ balanceGhs: '85.50' }) });
+
+  await openFromProfile(page, 'Delete account');
+
+  await expectText(page, 'Keep this reference');
+  await expectText(page, 'GH₵85.50');
+});
+
+test('deletion erases an account that has a balance', async ({ server, openApp }) => {
   const user = await server.createCustomer({ balanceGhs: '85.50' });
   const page = await openApp({ user });
   await openFromProfile(page, 'Delete account');
-  await expectText(page, 'Keep this reference');
-  await expectText(page, 'GH₵85.50');
+
   await getButton(page, 'Delete my account').click();
   await fillFields(page, { Password: PASSWORD });
   await getButton(page, 'Delete for good').click();

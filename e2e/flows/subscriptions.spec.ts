@@ -116,27 +116,34 @@ test('a paused subscription charges nothing and resumes from the next future dat
   expect(await subscriber.getBalance()).toBe('100.00');
 });
 
-for (const { cancelsPickup, expectedBalance } of [
-  { cancelsPickup: false, expectedBalance: '80.00' },
-  { cancelsPickup: true, expectedBalance: '100.00' },
-]) {
-  test(`cancelling ${cancelsPickup ? 'refunds the booked pickup on request' : 'keeps the booked pickup by default'}`, async ({
-    server,
-    subscriber,
-    page,
-  }) => {
+test.describe('cancelling with a booked pickup', () => {
+  const getPickupSwitch = (page: Page) =>
+    page.getByRole('switch', { name: 'Also cancel the booked pickup' });
+
+  test.beforeEach(async ({ server, page }) => {
     await server.setTime(AFTER_GENERATION);
     await expectText(page, 'Booked and paid');
     await getButton(page, 'Cancel').click();
-    await page
-      .getByRole('switch', { name: 'Also cancel the booked pickup' })
-      .setChecked(cancelsPickup);
+  });
+
+  test('keeps the pickup by default', async ({ subscriber, page }) => {
+    await expect(getPickupSwitch(page)).not.toBeChecked();
+
     await getButton(page, 'Cancel subscription').click();
 
     await expectHeading(page, 'Never miss bin day');
-    expect(await subscriber.getBalance()).toBe(expectedBalance);
+    expect(await subscriber.getBalance()).toBe('80.00');
   });
-}
+
+  test('refunds the pickup on request', async ({ subscriber, page }) => {
+    await getPickupSwitch(page).check();
+
+    await getButton(page, 'Cancel subscription').click();
+
+    await expectHeading(page, 'Never miss bin day');
+    expect(await subscriber.getBalance()).toBe('100.00');
+  });
+});
 
 test.describe('with an empty wallet', () => {
   test.use({ balanceGhs: '0' });

@@ -57,11 +57,20 @@ test('opens Sign-in when the session has expired', async () => {
   await waitForRoute('SignIn');
 });
 
-test('removes the token and the cached data when the session ends', async () => {
-  await renderAppWithStoredWallet();
+test('removes the stored token when the session ends', async () => {
+  await renderApp();
+
   await act(() => endSession('signed_out'));
-  expect(queryClient.getQueryData(queryKeys.wallet)).toBeUndefined();
+
   expect(await getAdapters().secureStore.getItem('session')).toBeNull();
+});
+
+test('removes the cached data from memory and storage when the session ends', async () => {
+  await renderAppWithStoredWallet();
+
+  await act(() => endSession('signed_out'));
+
+  expect(queryClient.getQueryData(queryKeys.wallet)).toBeUndefined();
   expect(await AsyncStorage.getItem('queryCache')).toBeNull();
 });
 

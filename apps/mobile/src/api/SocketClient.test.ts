@@ -69,7 +69,9 @@ test('stays in a booking that another caller has joined', async () => {
   client.joinBooking('booking-1');
   client.joinBooking('booking-1')();
   await advanceTime();
-  expect(server.frames.map((frame) => frame.event)).not.toContain('leave');
+  const actualEvents = server.frames.map((frame) => frame.event);
+  expect(actualEvents).toContain('join');
+  expect(actualEvents).not.toContain('leave');
 });
 
 test('backs off while the server is down', async () => {

@@ -5,6 +5,8 @@ import { startSession, useSessionStore } from '../stores/session';
 import { sendPendingRevocations, signOut } from './signOut';
 
 const readStoredTokens = () => getAdapters().secureStore.getItem('pendingRevocations');
+const listSentAuthorizations = () =>
+  fakeApi.history.post.map((request) => request.headers?.Authorization);
 
 describe('after a sign-out without a connection', () => {
   beforeEach(async () => {
@@ -14,18 +16,31 @@ describe('after a sign-out without a connection', () => {
     fakeApi.resetHistory();
   });
 
+  test('has ended the session on the phone', () => {
+    expect(useSessionStore.getState()).toMatchObject({ token: null, endReason: 'signed_out' });
+  });
+
   test('keeps the token while the server is unreachable', async () => {
     await sendPendingRevocations();
     expect(await readStoredTokens()).toBe('["first-token"]');
   });
 
-  test('revokes the stored token once, and not the next user’s', async () => {
+  test('revokes the stored token, and not the next user’s', async () => {
     await startSession({ token: 'second-token', user: buildUser({ id: 'customer-2' }) });
     fakeApi.onPost('/auth/sign-out').reply(204);
+
+    await sendPendingRevocations();
+
+    expect(listSentAuthorizations()).toEqual(['Bearer first-token']);
+  });
+
+  test('does not send a revoked token again', async () => {
+    fakeApi.onPost('/auth/sign-out').reply(204);
+
     await sendPendingRevocations();
     await sendPendingRevocations();
-    const actualHeaders = fakeApi.history.post.map((request) => request.headers?.Authorization);
-    expect(actualHeaders).toEqual(['Bearer first-token']);
+
+    expect(listSentAuthorizations()).toEqual(['Bearer first-token']);
   });
 
   test('removes a token that has expired', async () => {

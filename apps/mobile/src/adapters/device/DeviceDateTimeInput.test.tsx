@@ -9,18 +9,23 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-function openPicker() {
+function openPicker(onChange = jest.fn()) {
+  const value = new Date('2027-01-14T06:00:00Z');
+  render(<DeviceDateTimeInput mode="time" label="Time" value={value} onChange={onChange} />);
   if (Platform.OS === 'ios') return screen.getByLabelText('Time').props;
   fireEvent.press(screen.getByRole('button'));
   return jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
 }
 
-test('picks a time in the Accra time zone', () => {
+test('opens the picker in the Accra time zone', () => {
+  expect(openPicker().timeZoneName).toBe('Africa/Accra');
+});
+
+test('reports the picked time', () => {
   const onChange = jest.fn();
   const expectedValue = new Date('2027-01-14T07:00:00Z');
-  render(<DeviceDateTimeInput mode="time" label="Time" value={new Date()} onChange={onChange} />);
-  const picker = openPicker();
-  picker.onValueChange({}, expectedValue);
-  expect(picker.timeZoneName).toBe('Africa/Accra');
+
+  openPicker(onChange).onValueChange({}, expectedValue);
+
   expect(onChange).toHaveBeenCalledWith(expectedValue);
 });

@@ -28,9 +28,15 @@ function renderReadyMap(props: Partial<MapProps> = {}) {
   act(() => getMap().instance._onMapReady());
 }
 
-test('sets no padding and moves no camera before the map is ready', () => {
+test('sets no padding before the map is ready', () => {
   render(buildMap({ topInset: 72 }));
+
   expect(getMap().props.mapPadding).toBeUndefined();
+});
+
+test('does not move the camera before the map is ready', () => {
+  render(buildMap({ topInset: 72 }));
+
   expect(animateToRegion).not.toHaveBeenCalled();
 });
 
@@ -47,7 +53,7 @@ test('fits the camera around new focus points', () => {
   expect(region.longitudeDelta).toBeGreaterThan(0.182);
 });
 
-test('leaves the camera alone when equal focus points are passed again', () => {
+test('does not move the camera when equal focus points are passed again', () => {
   renderReadyMap();
   screen.rerender(buildMap({ focusPoints: [{ ...OSU }] }));
   expect(animateToRegion).toHaveBeenCalledTimes(1);

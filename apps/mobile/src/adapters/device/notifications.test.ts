@@ -13,15 +13,29 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 
-test('reports the tap that started the app, and clears it', () => {
+describe('after a tap has started the app', () => {
   const data = { bookingId: 'booking-1' };
-  jest
-    .mocked(Notifications.getLastNotificationResponse)
-    .mockReturnValue({ notification: { request: { content: { data } } } });
-  const listener = jest.fn();
-  notifications.subscribeToTaps(listener);
-  expect(listener).toHaveBeenCalledWith(data);
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+
+  beforeEach(() => {
+    jest.mocked(Notifications.clearLastNotificationResponse).mockClear();
+    jest
+      .mocked(Notifications.getLastNotificationResponse)
+      .mockReturnValue({ notification: { request: { content: { data } } } });
+  });
+
+  test('reports the tap to a new subscriber', () => {
+    const listener = jest.fn();
+
+    notifications.subscribeToTaps(listener);
+
+    expect(listener).toHaveBeenCalledWith(data);
+  });
+
+  test('clears the tap once it is reported', () => {
+    notifications.subscribeToTaps(jest.fn());
+
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
 });
 
 test('reports a denial before the first prompt as undetermined', async () => {

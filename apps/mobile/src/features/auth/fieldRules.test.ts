@@ -16,25 +16,30 @@ test('refuses a name of spaces', () => {
 });
 
 test.each([
-  ['7 characters', 'a'.repeat(7), false],
-  ['8 characters', 'a'.repeat(8), true],
-  ['4 emoji', '👍'.repeat(4), false],
-  ['72 bytes', 'ɔ'.repeat(36), true],
-  ['74 bytes', 'ɔ'.repeat(37), false],
-])('checks the length of a password of %s', (_, password, expectedSuccess) => {
-  expect(passwordRule.safeParse(password).success).toBe(expectedSuccess);
+  ['8 characters', 'a'.repeat(8)],
+  ['72 bytes', 'ɔ'.repeat(36)],
+])('accepts a password of %s', (_, password) => {
+  expect(passwordRule.safeParse(password).success).toBe(true);
+});
+
+test.each([
+  ['7 characters', 'a'.repeat(7)],
+  ['4 emoji', '👍'.repeat(4)],
+  ['74 bytes', 'ɔ'.repeat(37)],
+])('refuses a password of %s', (_, password) => {
+  expect(passwordRule.safeParse(password).success).toBe(false);
 });
 
 test('keeps the spaces of a password', () => {
   expect(passwordRule.parse(' correct horse ')).toBe(' correct horse ');
 });
 
-test.each([
-  [' ', true],
-  ['024 123 4567', true],
-  ['024 123', false],
-])('checks the optional phone number "%s"', (phone, expectedSuccess) => {
-  expect(optionalPhoneRule.safeParse(phone).success).toBe(expectedSuccess);
+test.each([' ', '024 123 4567'])('accepts the optional phone number "%s"', (phone) => {
+  expect(optionalPhoneRule.safeParse(phone).success).toBe(true);
+});
+
+test('refuses an incomplete optional phone number', () => {
+  expect(optionalPhoneRule.safeParse('024 123').success).toBe(false);
 });
 
 test.each([' 123 456 ', '123-456'])('reads the reset code "%s"', (code) => {

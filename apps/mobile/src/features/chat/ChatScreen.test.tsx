@@ -193,14 +193,14 @@ test('keeps a photo whose upload failed', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-test.each([[' \n '], ['a'.repeat(1001)]])(
-  'disables Send for blank or overlong text (%#)',
-  async (text) => {
-    await openChat();
-    fireEvent.changeText(screen.getByLabelText('Message'), text);
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  },
-);
+test.each([
+  ['blank text', ' \n '],
+  ['1,001 characters', 'a'.repeat(1001)],
+])('disables Send for %s', async (_, text) => {
+  await openChat();
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
 
 test('has no composer after the chat has closed', async () => {
   await openChat({ status: 'completed', chatClosesAt: '2020-01-01T00:00:00Z' });

@@ -83,7 +83,7 @@ test('cannot accept an offer without a connection', async () => {
   expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
 });
 
-test('says so when an accepted offer is no longer available', async () => {
+test('reports that an accepted offer is no longer available', async () => {
   fakeApi.onPost(STATUS_PATH).reply(404, buildError('not_found'));
   await openJob({ status: 'pending' });
   await pressButton('Accept');

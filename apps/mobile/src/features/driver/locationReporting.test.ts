@@ -66,6 +66,7 @@ test('speeds up for a stage change that is not sent yet', async () => {
 
 test('stops when the driver goes offline', async () => {
   await startReporting('en_route');
+  jest.mocked(getAdapters().location.stopUpdates).mockClear();
   queryClient.setQueryData(queryKeys.driver, buildDriver({ online: false }));
   await waitFor(() => expect(getAdapters().location.stopUpdates).toHaveBeenCalled());
 });
@@ -73,8 +74,11 @@ test('stops when the driver goes offline', async () => {
 test('sends no position that arrives after sign-out', async () => {
   await startReporting('en_route');
   await endSession('signed_out');
+  jest.useFakeTimers();
   deliverPosition();
   await syncLocationReporting();
+  // A request reaches fakeApi only after axios's asynchronous interceptors.
+  await jest.advanceTimersByTimeAsync(0);
   expect(fakeApi.history.post).toEqual([]);
 });
 
@@ -101,11 +105,19 @@ test('stamps a position with the server’s clock', async () => {
   );
 });
 
-test('reports a failure, and shows no prompt, without the permission', async () => {
-  Object.assign(getAdapters().location, createPermission('undetermined'));
-  await startReporting();
-  expect(useLocationReporting.getState().hasFailed).toBe(true);
-  expect(getAdapters().location.requestPermission).not.toHaveBeenCalled();
+describe('without the permission', () => {
+  beforeEach(async () => {
+    Object.assign(getAdapters().location, createPermission('undetermined'));
+    await startReporting();
+  });
+
+  test('reports a failure', () => {
+    expect(useLocationReporting.getState().hasFailed).toBe(true);
+  });
+
+  test('shows no prompt', () => {
+    expect(getAdapters().location.requestPermission).not.toHaveBeenCalled();
+  });
 });
 
 test('reports a failure when location services are off', async () => {

@@ -21,12 +21,24 @@ beforeEach(() =>
   useSessionStore.setState({ token: 'test-token', user: buildUser({ role: 'driver' }) }),
 );
 
-test('sends changes in order, and a repeated one once', async () => {
+test('sends changes in order', async () => {
   fakeApi.onPost(STATUS_PATH).reply(200, buildBooking());
-  for (const status of ['arrived', 'arrived', 'in_progress'] as const)
-    enqueueStageChange({ bookingId, status });
+  enqueueStageChange({ bookingId, status: 'arrived' });
+  enqueueStageChange({ bookingId, status: 'in_progress' });
+
   await flushStageQueue();
+
   expect(listSentStatuses()).toEqual(['arrived', 'in_progress']);
+});
+
+test('sends a repeated change once', async () => {
+  fakeApi.onPost(STATUS_PATH).reply(200, buildBooking());
+  enqueueStageChange({ bookingId, status: 'arrived' });
+  enqueueStageChange({ bookingId, status: 'arrived' });
+
+  await flushStageQueue();
+
+  expect(listSentStatuses()).toEqual(['arrived']);
 });
 
 test('holds later changes back while an earlier one gets no response', async () => {
@@ -71,18 +83,26 @@ test('retries at an interval without a socket event', async () => {
   expect(listSentStatuses()).toEqual(['arrived', 'arrived']);
 });
 
-test('a refusal drops that job’s changes and sends another job’s', async () => {
-  fakeApi.onPost(STATUS_PATH).reply(409, buildError('status_transition_invalid'));
-  fakeApi.onPost('/bookings/booking-2/status').reply(200, buildBooking({ id: 'booking-2' }));
-  enqueueStageChange({ bookingId, status: 'en_route' });
-  enqueueStageChange({ bookingId, status: 'arrived' });
-  enqueueStageChange({ bookingId: 'booking-2', status: 'en_route' });
-  await flushStageQueue();
-  expect(fakeApi.history.post.map(({ url }) => url)).toEqual([
-    STATUS_PATH,
-    '/bookings/booking-2/status',
-  ]);
-  expect(useStageQueue.getState().refusal?.message).toMatch('“En route” wasn’t saved');
+describe('after the server refuses a change', () => {
+  beforeEach(async () => {
+    fakeApi.onPost(STATUS_PATH).reply(409, buildError('status_transition_invalid'));
+    fakeApi.onPost('/bookings/booking-2/status').reply(200, buildBooking({ id: 'booking-2' }));
+    enqueueStageChange({ bookingId, status: 'en_route' });
+    enqueueStageChange({ bookingId, status: 'arrived' });
+    enqueueStageChange({ bookingId: 'booking-2', status: 'en_route' });
+    await flushStageQueue();
+  });
+
+  test('drops the later changes of that job only', () => {
+    expect(fakeApi.history.post.map(({ url }) => url)).toEqual([
+      STATUS_PATH,
+      '/bookings/booking-2/status',
+    ]);
+  });
+
+  test('names the stage that was not saved', () => {
+    expect(useStageQueue.getState().refusal?.message).toMatch('“En route” wasn’t saved');
+  });
 });
 
 test('uploads a proof photo once across retries', async () => {

@@ -56,6 +56,11 @@ test('leaves the alert to the push once the token is registered', async () => {
 
 test('requests no device token when push is disabled', async () => {
   await startApp();
+
+  // The alert proves that the app has run its effects since it received the configuration.
+  await emitNotification();
+  await waitFor(() => expect(getAdapters().notifications.showAlert).toHaveBeenCalled());
+
   expect(getAdapters().notifications.getDeviceToken).not.toHaveBeenCalled();
 });
 

@@ -55,6 +55,7 @@ test('keeps the key of an unconfirmed request that the customer dismissed', asyn
   await settlePayment({ ...REQUEST, body: { ...REQUEST.body, amountGhs: '60.00' } });
 
   const [firstKey] = getSentKeys();
+  expect(firstKey).toEqual(expect.any(String));
   expect(getSentKeys()).toEqual([firstKey, firstKey]);
 });
 

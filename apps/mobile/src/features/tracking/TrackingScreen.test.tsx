@@ -66,7 +66,16 @@ function getMarkerLatitude() {
   return screen.getByLabelText('Driver’s position').props.coordinates.lat;
 }
 
-test('a position update re-renders the map and the estimate, and not the rest of the screen', async () => {
+test('a position update changes the marker and the estimate', async () => {
+  await renderTracking();
+
+  emitPosition('10:00:10', { lat: 5.566, etaMinutes: 5 });
+
+  expect(await screen.findByText('5 min away')).toBeOnTheScreen();
+  expect(getMarkerLatitude()).toBe(5.566);
+});
+
+test('a position update does not re-render the rest of the screen', async () => {
   const renderActions = jest.spyOn(trackingActions, 'TrackingActions');
   await renderTracking();
   const expectedRenderCount = renderActions.mock.calls.length;
@@ -74,7 +83,6 @@ test('a position update re-renders the map and the estimate, and not the rest of
   emitPosition('10:00:10', { lat: 5.566, etaMinutes: 5 });
 
   await screen.findByText('5 min away');
-  expect(getMarkerLatitude()).toBe(5.566);
   expect(expectedRenderCount).toBeGreaterThan(0);
   expect(renderActions).toHaveBeenCalledTimes(expectedRenderCount);
 });

@@ -28,7 +28,7 @@ test('retries a failed upload twice, then offers Retry', async () => {
 });
 
 test.each(['denied', 'blocked'] as const)(
-  'offers the gallery only when the camera is %s',
+  'offers only the gallery when the camera is %s',
   async (state) => {
     Object.assign(getAdapters().camera, createPermission(state));
     await renderField();
