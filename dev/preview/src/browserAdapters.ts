@@ -5,11 +5,13 @@ import type {
   SystemAdapter,
 } from '@soako/mobile/src/adapters';
 import { createNetworkAdapter } from '@soako/mobile/src/adapters/device/network';
+import { apiUrl } from './apiUrl';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { location } from './location';
+import { logCall } from './logCall';
 import { DrawnMap } from './map/DrawnMap';
+import { createPermissionAdapter } from './permissions';
 import { camera, photos } from './photos';
-import { apiUrl, createPermissionAdapter, logCall } from './settings';
 
 const POPUP_POLL_INTERVAL_MS = 300;
 

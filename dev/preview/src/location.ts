@@ -1,5 +1,5 @@
 import type { LocationAdapter, Position } from '@soako/mobile/src/adapters';
-import { createPermissionAdapter } from './settings';
+import { createPermissionAdapter } from './permissions';
 
 const OSU = { lat: 5.556, lng: -0.182 };
 

@@ -1,6 +1,6 @@
 import type { CameraAdapter, CameraViewProps, PhotoAdapter } from '@soako/mobile/src/adapters';
 import { useEffect, useImperativeHandle, type ReactElement } from 'react';
-import { createPermissionAdapter } from './settings';
+import { createPermissionAdapter } from './permissions';
 
 const HOUSE_PICTURE = `data:image/svg+xml,${encodeURIComponent(`<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600" viewBox="0 0 80 60">
   <path d="M0 0h80v60H0z" fill="#8FC1E8"/><circle cx="69" cy="22" r="12" fill="#3F8F55"/>

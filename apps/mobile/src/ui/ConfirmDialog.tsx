@@ -32,14 +32,14 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement {
-  const cancel = (): void => {
+  const handleCancel = (): void => {
     if (!loading) onCancel();
   };
   return (
     <BottomSheet
       visible={visible}
       title={title}
-      onClose={cancel}
+      onClose={handleCancel}
       footer={
         <>
           <Button
@@ -48,7 +48,7 @@ export function ConfirmDialog({
             loading={loading}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="outline" onPress={cancel} />
+          <Button label={cancelLabel} variant="outline" onPress={handleCancel} />
         </>
       }
     >

@@ -17,7 +17,7 @@ interface HeaderProps {
   title?: string;
   subtitle?: string;
   subtitleColor?: ColorName;
-  /** Of the title and of the subtitle. */
+  /** Applies to the title and to the subtitle separately. */
   maxLineCount?: number;
   navigationButton?: keyof typeof NAVIGATION_BUTTONS | 'none';
   /** Replaces going back or opening the drawer. */
@@ -39,7 +39,7 @@ export function Header({
   progress,
 }: HeaderProps): ReactElement {
   const navigation = useNavigation();
-  const navigate = (): void =>
+  const handleNavigationPress = (): void =>
     navigationButton === 'menu'
       ? navigation.dispatch(DrawerActions.openDrawer())
       : navigation.goBack();
@@ -49,7 +49,7 @@ export function Header({
         {navigationButton !== 'none' && (
           <IconButton
             {...NAVIGATION_BUTTONS[navigationButton]}
-            onPress={onNavigationPress ?? navigate}
+            onPress={onNavigationPress ?? handleNavigationPress}
           />
         )}
         {leading}

@@ -1,9 +1,9 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, spacing, type ColorName } from '../theme';
+import { colors, spacing } from '../theme';
 import { Card } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
-import { Column, Divider, Row } from './Stack';
+import { Column, Divider } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,7 +13,6 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
-  titleColor?: ColorName;
   icon?: IconName;
   iconColor?: string;
   leading?: ReactNode;
@@ -26,7 +25,6 @@ export interface ListRowProps extends Pick<
 export function ListRow({
   title,
   subtitle,
-  titleColor,
   icon,
   iconColor,
   leading,
@@ -39,7 +37,7 @@ export function ListRow({
     <>
       {icon ? <IconTile name={icon} color={disabled ? colors.outline : iconColor} /> : leading}
       <Column fill gap="none">
-        <Text variant="bodyStrong" color={disabled ? 'textSecondary' : titleColor}>
+        <Text variant="bodyStrong" color={disabled ? 'textSecondary' : 'text'}>
           {title}
         </Text>
         {subtitle ? (
@@ -63,9 +61,9 @@ export function ListRow({
 }
 
 /** A card of rows with dividers between them. */
-export function ListGroup({ children, style, ...props }: ViewProps): ReactElement {
+export function ListGroup({ children, ...props }: Omit<ViewProps, 'style'>): ReactElement {
   return (
-    <Card style={[styles.group, style]} {...props}>
+    <Card style={styles.group} {...props}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={(child as ReactElement).key}>
           {index > 0 && <Divider />}
@@ -73,24 +71,6 @@ export function ListGroup({ children, style, ...props }: ViewProps): ReactElemen
         </Fragment>
       ))}
     </Card>
-  );
-}
-
-interface DetailRowProps {
-  label: string;
-  value: string;
-  valueColor?: ColorName;
-}
-
-/** One line of a breakdown or a summary. A value that does not fit moves under its label. */
-export function DetailRow({ label, value, valueColor }: DetailRowProps): ReactElement {
-  return (
-    <Row accessible wrap gap="none" align="flex-start" style={styles.detail}>
-      <Text color="textSecondary">{label}</Text>
-      <Text variant="bodyStrong" color={valueColor} align="right" style={styles.detailValue}>
-        {value}
-      </Text>
-    </Row>
   );
 }
 
@@ -103,6 +83,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   group: { paddingVertical: 2, gap: 0 },
-  detail: { columnGap: spacing.md },
-  detailValue: { flexGrow: 1 },
 });

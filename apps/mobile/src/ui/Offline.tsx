@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { formatDay, formatTime } from '../lib/dates';
 import { useIsOnline } from '../stores/connection';
 import { Badge } from './Badge';
 import { Banner } from './Banner';
@@ -11,18 +10,4 @@ export function OfflineBadge(): ReactElement | null {
 /** While offline, gives the reason for a disabled button. */
 export function OfflineBanner({ message }: { message: string }): ReactElement | null {
   return useIsOnline() ? null : <Banner tone="warning" icon="cloud-offline" message={message} />;
-}
-
-/** A header subtitle with the age of cached data, while offline or after a failed refetch. */
-export function useLastUpdatedLabel(query: {
-  dataUpdatedAt: number;
-  error: unknown;
-}): string | undefined {
-  const isStale = !useIsOnline() || Boolean(query.error);
-  if (!isStale || query.dataUpdatedAt === 0) return undefined;
-  // The day and the time together do not fit beside the Offline badge.
-  const day = formatDay(query.dataUpdatedAt);
-  return day === 'Today'
-    ? `Last updated ${formatTime(query.dataUpdatedAt)}`
-    : `Last updated: ${day}`;
 }

@@ -11,7 +11,7 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Cached data wins over every other state, so it stays on screen when a refetch fails. */
+/** Cached data takes precedence over every other state, so it stays on screen when a refetch fails. */
 export function QueryState<Data>({
   query,
   skeleton = <SkeletonList />,

@@ -10,7 +10,7 @@ export function useRefreshControl(
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isOnline = useIsOnline();
   if (!onRefresh) return undefined;
-  const refresh = (): void => {
+  const handleRefresh = (): void => {
     setIsRefreshing(true);
     void onRefresh().finally(() => setIsRefreshing(false));
   };
@@ -18,7 +18,7 @@ export function useRefreshControl(
   return (
     <RefreshControl
       refreshing={isRefreshing && isOnline}
-      onRefresh={refresh}
+      onRefresh={handleRefresh}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.card}

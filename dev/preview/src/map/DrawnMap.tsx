@@ -33,15 +33,15 @@ function MapCanvas({
 }: MapProps & { size: Size }): ReactElement {
   // The user's pan and zoom last until the focus changes.
   const focusId = JSON.stringify([focusPoints, focusKey]);
-  const [moved, setMoved] = useState<{ focusId: string; viewport: Viewport }>();
+  const [userCamera, setUserCamera] = useState<{ focusId: string; viewport: Viewport }>();
   const restingViewport =
-    moved?.focusId === focusId
-      ? { ...moved.viewport, ...size }
+    userCamera?.focusId === focusId
+      ? { ...userCamera.viewport, ...size }
       : fitViewport(focusPoints, size, topInset);
 
   const { offset, handlers } = useDrag((dragOffset, event) => {
     if (Math.hypot(dragOffset.x, dragOffset.y) > CLICK_TOLERANCE)
-      return setMoved({ focusId, viewport: panViewport(restingViewport, dragOffset) });
+      return setUserCamera({ focusId, viewport: panViewport(restingViewport, dragOffset) });
     const { left, top, width, height } = event.currentTarget.getBoundingClientRect();
     onPress?.(
       offsetCoordinates(
@@ -60,7 +60,7 @@ function MapCanvas({
       Math.max(viewport.pixelsPerDegree * 2 ** (-wheelDelta / 400), MIN_PIXELS_PER_DEGREE),
       MAX_PIXELS_PER_DEGREE,
     );
-    setMoved({ focusId, viewport: { ...viewport, pixelsPerDegree } });
+    setUserCamera({ focusId, viewport: { ...viewport, pixelsPerDegree } });
   };
 
   return (

@@ -19,12 +19,12 @@ export function DrawnMarker({
   // Only new coordinates glide. The marker follows a camera move at once, as the roads do.
   const viewportKey = JSON.stringify(viewport);
   const coordinatesKey = `${coordinates.lat},${coordinates.lng}`;
-  const [last, setLast] = useState({ viewportKey, coordinatesKey, isGliding: false });
-  if (last.viewportKey !== viewportKey || last.coordinatesKey !== coordinatesKey)
-    setLast({
+  const [lastUpdate, setLastUpdate] = useState({ viewportKey, coordinatesKey, isGliding: false });
+  if (lastUpdate.viewportKey !== viewportKey || lastUpdate.coordinatesKey !== coordinatesKey)
+    setLastUpdate({
       viewportKey,
       coordinatesKey,
-      isGliding: !onDragEnd && last.viewportKey === viewportKey,
+      isGliding: !onDragEnd && lastUpdate.viewportKey === viewportKey,
     });
 
   return (
@@ -38,7 +38,7 @@ export function DrawnMarker({
         left: x + (offset?.x ?? 0),
         top: y + (offset?.y ?? 0),
         transform: `translate(-50%, ${anchor === 'bottom' ? '-100%' : '-50%'})`,
-        transition: last.isGliding ? `all ${motion.markerGlideMs}ms linear` : 'none',
+        transition: lastUpdate.isGliding ? `all ${motion.markerGlideMs}ms linear` : 'none',
       }}
     >
       {view}

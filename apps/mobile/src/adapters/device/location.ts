@@ -25,12 +25,15 @@ async function stopUpdates(): Promise<void> {
 defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
   // The task outlived the process that started it.
   if (!subscription) return stopUpdates();
-  const latest = error ? undefined : data.locations.at(-1);
+  const latestFix = error ? undefined : data.locations.at(-1);
   // iOS ignores timeInterval. The margin keeps an Android fix that arrives slightly early.
-  if (!latest || latest.timestamp - subscription.lastTimestamp < subscription.intervalMs * 0.9)
+  if (
+    !latestFix ||
+    latestFix.timestamp - subscription.lastTimestamp < subscription.intervalMs * 0.9
+  )
     return;
-  subscription.lastTimestamp = latest.timestamp;
-  subscription.listener(toPosition(latest));
+  subscription.lastTimestamp = latestFix.timestamp;
+  subscription.listener(toPosition(latestFix));
 });
 
 // Updates that start in the foreground continue with the screen off under the

@@ -1,7 +1,7 @@
 import type { PermissionAdapter, PermissionState } from '../types';
 
 interface PermissionResponse {
-  status: `${'granted' | 'undetermined' | 'denied'}`;
+  status: 'granted' | 'undetermined' | 'denied';
   canAskAgain: boolean;
 }
 
@@ -10,11 +10,11 @@ function toPermissionState({ status, canAskAgain }: PermissionResponse): Permiss
 }
 
 export function createPermissionAdapter(
-  get: () => Promise<PermissionResponse>,
-  request: () => Promise<PermissionResponse>,
+  getNativePermission: () => Promise<PermissionResponse>,
+  requestNativePermission: () => Promise<PermissionResponse>,
 ): PermissionAdapter {
   return {
-    getPermission: async () => toPermissionState(await get()),
-    requestPermission: async () => toPermissionState(await request()),
+    getPermission: async () => toPermissionState(await getNativePermission()),
+    requestPermission: async () => toPermissionState(await requestNativePermission()),
   };
 }

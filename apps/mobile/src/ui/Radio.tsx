@@ -70,33 +70,6 @@ export function OptionCard({
   );
 }
 
-/** The picture of a switch. The control around it carries the role and the state. */
-export function SwitchTrack({ value }: { value: boolean }): ReactElement {
-  return (
-    <View style={[styles.track, value && styles.trackOn]}>
-      <View style={styles.thumb} />
-    </View>
-  );
-}
-
-interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'trailing'> {
-  value: boolean;
-  onValueChange: (value: boolean) => void;
-}
-
-/** The whole row is the switch, so that it is one large target with one label. */
-export function SwitchRow({ value, onValueChange, ...props }: SwitchRowProps): ReactElement {
-  return (
-    <ListRow
-      role="switch"
-      aria-checked={value}
-      onPress={() => onValueChange(!value)}
-      trailing={<SwitchTrack value={value} />}
-      {...props}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   mark: {
     width: 22,
@@ -109,7 +82,4 @@ const styles = StyleSheet.create({
   },
   markSelected: { backgroundColor: colors.accent, borderColor: colors.accent },
   option: { flex: 1, gap: 8 },
-  track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.outline },
-  trackOn: { backgroundColor: colors.switchOn, alignItems: 'flex-end' },
-  thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.text },
 });
